@@ -2,12 +2,23 @@ import type { KeyValueStore } from '../../src/services/services';
 
 export function createFakeStorage(initialEntries: Record<string, string> = {}) {
   const entries = new Map(Object.entries(initialEntries));
+  /** Reads of these keys reject until they are deleted from the set. */
+  const unreadableKeys = new Set<string>();
   let shouldFailNextWrite = false;
+  let readGate: Promise<void> | undefined;
+  let writeGate: Promise<void> | undefined;
 
   const storage: KeyValueStore = {
-    getItem: async key => entries.get(key) ?? null,
+    async getItem(key) {
+      await readGate;
+      if (unreadableKeys.has(key)) {
+        throw new Error(`Injected read failure for key ${key}`);
+      }
+      return entries.get(key) ?? null;
+    },
     getAllKeys: async () => [...entries.keys()],
     async setMany(newEntries) {
+      await writeGate;
       if (shouldFailNextWrite) {
         shouldFailNextWrite = false;
         throw new Error('Injected write failure');
@@ -19,8 +30,21 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}) {
   return {
     ...storage,
     entries,
+    unreadableKeys,
     failNextWrite() {
       shouldFailNextWrite = true;
+    },
+    /** Reads stay pending until the returned function is called. */
+    pauseReads() {
+      let resume = () => {};
+      readGate = new Promise(resolve => (resume = resolve));
+      return resume;
+    },
+    /** Writes stay pending until the returned function is called. */
+    pauseWrites() {
+      let resume = () => {};
+      writeGate = new Promise(resolve => (resume = resolve));
+      return resume;
     },
   };
 }
