@@ -1,0 +1,47 @@
+commonName: Black Thread Snake
+altNames: [Black Worm Snake, Swart draadslang]
+scientificName: Leptotyphlops nigricans
+synonyms: [Leptotyphlops nigricans nigricans, Glauconia nigricans]
+family: Leptotyphlopidae
+taxonKey: '32477'
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: >-
+  This tiny Cape snake has no venom and cannot bite a person.
+keyFeatures:
+  - Looks like a shiny black worm, but dry and quick
+  - No thicker than a matchstick
+  - Blunt at both ends
+lengthMinCm: null
+lengthAvgCm: 14
+lengthMaxCm: 20
+headShapes: [indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping, granular]
+habitats: [fynbos, grassland, savanna, coastal, rocky, urban]
+colors: [black, brown, grey]
+patterns: [plain]
+behaviors: [burrows]
+activityTimes: [day, night]
+encounterFrequency: common
+sections:
+  identification: >-
+    A gleaming black or dark brown "worm" that moves in rapid side-to-side curves in a southern Cape garden is likely to
+    be this snake. Unlike a real worm it is dry, does not stretch, and has a flickering tongue. The scales, in 14 rows,
+    may show faint pale margins, and the young are as dark as the adults. Cape Town gardens also hold the introduced
+    flowerpot snake, a similar and equally harmless species.
+  habitat: >-
+    Fynbos, thicket and grassland in a belt across the south of the country, from the south-western Cape to the Eastern
+    Cape.
+  behaviour: >-
+    It stays in the top layer of the soil, beneath stones, logs and paving, and is flushed out by rain or digging.
+  diet: >-
+    Feeds on very small invertebrates, especially those it finds in ant and termite nests.
+  reproduction: >-
+    Lays eggs, about which little has been published.
+  venom: >-
+    It possesses no venom. Do not carry that confidence north or east, where a small shiny black snake can be a young
+    stiletto snake or Natal black snake, both of them dangerous.
+range:
+  - [[17.9, -33.0], [19.3, -33.0], [20.3, -33.4], [21.3, -33.0], [23.7, -32.7], [26.0, -32.3], [26.8, -31.6],
+     [28.3, -31.6], [29.1, -32.4], [27.3, -34.0], [25.7, -34.5], [22.2, -34.7], [20.0, -35.2], [18.1, -34.6]]

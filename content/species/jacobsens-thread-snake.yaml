@@ -1,0 +1,47 @@
+commonName: Jacobsen's Thread Snake
+altNames: [Jacobsen's Worm Snake]
+scientificName: Leptotyphlops jacobseni
+synonyms: []
+family: Leptotyphlopidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: >-
+  A minute, non-venomous snake; never pick one up on trust, because young stiletto snakes are also small and black.
+keyFeatures:
+  - Minute, wire-thin blackish body
+  - Glossy, with both ends rounded
+  - Found in high-lying grassland
+lengthMinCm: null
+lengthAvgCm: 14
+lengthMaxCm: 21
+headShapes: [indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping, granular]
+habitats: [grassland, rocky]
+colors: [black, brown, grey]
+patterns: [plain]
+behaviors: [burrows]
+activityTimes: [day, night]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    Until the end of the twentieth century this upland snake was counted as a northern population of the black thread
+    snake, and the two look the same in life. It is blackish-brown to black, unmarked and highly polished, with
+    vestigial eyes and 14 scale rows. Juveniles differ only in size, so far as anyone knows. The name honours the South
+    African herpetologist Niels Jacobsen.
+  habitat: >-
+    Confined to South Africa, in cool, high grassland in Mpumalanga and adjacent parts of Limpopo and Gauteng.
+  behaviour: >-
+    Specimens have come from under stones and from old termite mounds. Beyond that, its way of life is unstudied.
+  diet: >-
+    Not recorded. Other thread snakes feed inside the nests of ants and termites, and this one is expected to do the
+    same.
+  reproduction: >-
+    Its eggs and hatchlings have yet to be described.
+  venom: >-
+    Venom is absent, and the mouth is too small to take hold of skin. Where its grassland meets the bushveld, Bibron's
+    stiletto snake occurs too, and a painful bite there needs a hospital.
+range:
+  - [[29.6, -24.0], [30.3, -24.0], [30.9, -24.7], [31.3, -25.4], [31.2, -25.9], [30.3, -26.4], [28.8, -26.4],
+     [28.2, -25.8], [28.3, -25.2], [29.1, -24.7]]

@@ -1,0 +1,54 @@
+commonName: Peters' Thread Snake
+altNames: [Peters' Worm Snake, Peters se draadslang]
+scientificName: Leptotyphlops scutifrons
+synonyms: [Leptotyphlops scutifrons scutifrons, Glauconia scutifrons]
+family: Leptotyphlopidae
+taxonKey: '32439'
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: >-
+  Has no venom, but a hatchling stiletto snake is the same length and colour, so do not pick it up.
+keyFeatures:
+  - Very thin and shiny, like a strand of liquorice
+  - Plain black or dark brown, silvery when dry
+  - No neck, and eyes too small to see
+lengthMinCm: 5
+lengthAvgCm: 18
+lengthMaxCm: 28
+headShapes: [indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping, granular]
+habitats: [savanna, grassland, rocky, coastal, arid_desert, urban]
+colors: [black, brown, grey, red_orange]
+patterns: [plain]
+behaviors: [burrows, plays_dead]
+activityTimes: [night, day]
+encounterFrequency: common
+sections:
+  identification: >-
+    The most widespread of the region's thread snakes resembles a thin strand of liquorice. It is usually black,
+    sometimes dark or reddish-brown with pale-rimmed scales, and goes silver-grey if it dries out. Hatchlings are just
+    as plain. The head is blunt, the eyes are buried under its shields, and the short tail ends in a spine. There are 14
+    scale rows, those of the belly being no larger than the rest. Genetic work suggests that several species are hiding
+    under this one name.
+  habitat: >-
+    Found in savanna and grassland from central Namibia across Botswana and Zimbabwe to Mozambique, and south through
+    the interior of South Africa to KwaZulu-Natal. It is at home in suburban gardens.
+  behaviour: >-
+    It lives beneath stones and logs and inside termite mounds, emerging on wet nights, when many end up in swimming
+    pools. If molested it lashes about, and may then go limp as though dead. Inside an ant nest it protects itself with
+    a secretion smeared over its body.
+  diet: >-
+    Tracks ants to their nests by smell and eats the larvae and pupae. Termites are taken as well.
+  reproduction: >-
+    Up to seven eggs, like grains of rice and sometimes joined in a string, are laid in summer. The young emerge at 5–6
+    cm.
+  venom: >-
+    It has no venom and no teeth in the upper jaw. Young stiletto snakes fall into the same pools and are only somewhat
+    thicker, so never reach for a snake in the water or the weir basket, even one that looks drowned. A painful bite
+    means hospital.
+range:
+  - [[16.6, -17.2], [24.5, -17.1], [27.0, -17.2], [28.5, -15.3], [33.0, -15.4], [35.5, -16.8], [36.9, -18.7],
+     [35.4, -20.2], [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.3], [31.4, -30.1], [29.4, -31.4],
+     [26.8, -31.4], [24.8, -30.5], [24.1, -28.3], [21.2, -27.9], [19.2, -25.8], [18.0, -24.8], [16.3, -24.0],
+     [15.9, -22.0], [15.1, -21.1], [15.1, -19.2]]

@@ -1,0 +1,56 @@
+commonName: Spotted Harlequin Snake
+altNames: [Spotted Dwarf Garter Snake, Gevlekte kousbandjie]
+scientificName: Homoroselaps lacteus
+synonyms: [Elaps lacteus]
+family: Atractaspididae
+taxonKey: '116525'
+inReducedEdition: false
+dangerLevel: mildly_venomous
+venomType: cytotoxic
+dangerSummary: >-
+  A bite can cause painful swelling, bruising and a bad headache; it is not known to kill, but should be seen by a
+  doctor promptly.
+keyFeatures:
+  - Black with yellow or white bars, blotches or dots
+  - Red, orange or yellow stripe down the spine
+  - Small, slim and shiny, with a narrow head
+lengthMinCm: 13
+lengthAvgCm: 30
+lengthMaxCm: 65
+headShapes: [indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [fynbos, grassland, savanna, rocky, coastal, urban]
+colors: [black, yellow, red_orange, cream]
+patterns: [spotted, speckled, banded, blotched, striped]
+behaviors: [burrows]
+activityTimes: [day, night]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    A slim, brilliantly coloured snake whose pattern changes from place to place. In the Cape it is usually
+    yellowish-white with irregular black bars or blotches and a red or orange streak along the spine, which may be
+    broken. Further east and north it is mostly black, with a yellow dot on each scale and an orange or yellow stripe
+    down the back. Some are simply barred in black and yellow. The young are as vivid as the adults. The head is no
+    wider than the neck, and there are 15 rows of smooth scales at midbody.
+
+    Barred individuals are confused with the coral shield cobra and young garter snakes, which are dangerous.
+  habitat: >-
+    Fynbos, coastal scrub and grassland from Namaqualand and Cape Town along the south coast to KwaZulu-Natal, and over
+    the Highveld to western Eswatini and the Limpopo escarpment.
+  behaviour: >-
+    Old termite mounds, stones and grass tussocks give it cover, and gardeners sometimes dig one up. It squirms wildly
+    when exposed. The bright colours attract children, who should be taught to look without touching.
+  diet: >-
+    Preys on legless skinks and other small lizards, and on blind and thread snakes.
+  reproduction: >-
+    Summer clutches number from 6 to 16 eggs, and the young hatch at 13–15 cm.
+  venom: >-
+    It has fixed front fangs, though its small mouth makes bites uncommon. People who have been bitten describe pain,
+    swelling that can spread up the limb, bruising, tender glands and headache, lasting for several days. No deaths are
+    known. Have a bite examined at a hospital, particularly in a child.
+range:
+  - [[17.8, -31.6], [19.3, -31.0], [21.0, -31.1], [22.3, -32.0], [25.3, -31.9], [26.4, -31.0], [24.7, -29.8],
+     [24.3, -28.7], [24.8, -27.6], [26.6, -26.6], [27.2, -25.6], [28.6, -24.7], [29.1, -23.3], [29.7, -22.4],
+     [30.8, -22.4], [31.0, -24.3], [31.5, -25.4], [31.5, -28.1], [32.1, -29.0], [30.8, -31.0], [29.3, -32.5],
+     [27.3, -34.0], [25.7, -34.5], [22.2, -34.7], [20.0, -35.2], [18.1, -34.6], [17.5, -32.9]]
+  - [[16.8, -29.1], [17.4, -28.9], [18.0, -29.2], [18.0, -29.9], [17.4, -30.1], [16.8, -29.8]]

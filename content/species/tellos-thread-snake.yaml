@@ -1,0 +1,47 @@
+commonName: Tello's Thread Snake
+altNames: [Tello's Worm Snake]
+scientificName: Leptotyphlops telloi
+synonyms: []
+family: Leptotyphlopidae
+taxonKey: '32454'
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: >-
+  A rare, non-venomous burrower that should be left alone, as young stiletto snakes in the same hills look similar.
+keyFeatures:
+  - Thread-like black body
+  - Small white patches on the head
+  - Known only from the Lebombo Mountains
+lengthMinCm: null
+lengthAvgCm: 13
+lengthMaxCm: 18
+headShapes: [indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping, granular]
+habitats: [savanna, rocky, grassland]
+colors: [black, brown, grey, cream]
+patterns: [plain]
+behaviors: [burrows]
+activityTimes: [day, night]
+encounterFrequency: rare
+sections:
+  identification: >-
+    White patches about the head relieve the black of this very small snake, though they are hard to make out from a
+    distance. Otherwise it has the usual build of its family, with a cord-like body in 14 scale rows, a blunt snout and
+    vestigial eyes. Too few have been examined to say how the colour varies or whether the young differ.
+  habitat: >-
+    Restricted to thornveld on the Lebombo Mountains, along the border between Eswatini and southern Mozambique. It is
+    rated Near Threatened.
+  behaviour: >-
+    What little is known indicates a life spent in shallow, stony soil and under rocks. A photograph with an accurate
+    locality would be a valuable record.
+  diet: >-
+    Tiny invertebrates, probably gathered in the galleries of ants or termites.
+  reproduction: >-
+    It is reported to lay eggs, in unknown numbers.
+  venom: >-
+    The species has no venom. Pale marks near the mouth are no guarantee, because Bibron's stiletto snake may have white
+    lips, and its bite requires hospital treatment.
+range:
+  - [[31.7, -25.6], [32.2, -25.5], [32.4, -26.0], [32.4, -26.8], [32.3, -27.5], [31.9, -27.7], [31.6, -27.3],
+     [31.5, -26.7], [31.5, -26.0]]
