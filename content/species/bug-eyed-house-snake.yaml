@@ -1,0 +1,51 @@
+commonName: Bug-eyed House Snake
+altNames: [Grootooghuisslang]
+scientificName: Boaedon mentalis
+synonyms: [Lamprophis fuliginosus mentalis, Boaedon fuliginosus mentalis, Lamprophis mentalis]
+family: Lamprophiidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: >-
+  A non-venomous constrictor whose tiny teeth can do no more than graze the skin.
+keyFeatures:
+  - Very large, bulging eyes
+  - Pale tan to pinkish, slender body
+  - Two pale lines on each side of the head
+lengthMinCm: null
+lengthAvgCm: 35
+lengthMaxCm: 50
+headShapes: [slightly_distinct, distinct_triangular, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [arid_desert, rocky, savanna, urban, coastal]
+colors: [brown, pink, cream, red_orange, yellow]
+patterns: [plain, striped]
+behaviors: [climbs]
+activityTimes: [night]
+encounterFrequency: common
+sections:
+  identification: >-
+    The eyes give this snake its name: they stand out from the head and have cat-like pupils. It is slimmer and paler
+    than the Brown House Snake, usually light tan, orange-brown or pinkish above and white below. Two yellowish lines
+    cross each side of the head, one through the top of the eye and one running back to the jaw. They are crisp in the
+    young and can fade in adults. The scales are smooth, with a soft sheen.
+  habitat: >-
+    Dry scrub, stony flats and koppies from the northern parts of the Western Cape through Namaqualand and Bushmanland
+    into Namibia. It was long treated as a desert form of the Brown House Snake, and the boundary between the two is
+    still being worked out.
+  behaviour: >-
+    Unhurried and strictly a night hunter, it escapes the heat under stones or in cracks. Most are seen on roads on warm
+    evenings, or around farm buildings.
+  diet: >-
+    Geckos and other lizards make up most meals, with the odd small rodent. It holds them in tight coils before
+    swallowing.
+  reproduction: >-
+    Clutches of around ten eggs are reported, but its breeding in the wild has had little study.
+  venom: >-
+    It lacks both fangs and venom. A young Cape Cobra can be a similar sandy colour, so leave any snake you are unsure
+    of alone.
+range:
+  - [[12.4, -17.0], [14.2, -17.1], [15.6, -19.2], [17.4, -20.6], [18.4, -23.0], [19.6, -25.6], [21.2, -27.6],
+     [22.2, -29.4], [21.8, -31.2], [20.4, -32.4], [19.0, -32.2], [17.7, -31.7], [16.3, -29.2], [15.3, -28.0],
+     [14.8, -26.5], [15.2, -24.5], [14.4, -22.5], [13.2, -20.0]]

@@ -1,0 +1,58 @@
+commonName: Cape Sand Snake
+altNames: [Cape Whip Snake, Namib Sand Snake, Kalahari Sand Snake, Fork-marked Sand Snake, Kaapse sandslang]
+scientificName: Psammophis leightoni
+synonyms: [Psammophis namibensis, Psammophis trinasalis, Psammophis leightoni namibensis, Psammophis leightoni trinasalis, Psammophis sibilans leightoni]
+family: Psammophiidae
+taxonKey: '28981'
+inReducedEdition: false
+dangerLevel: mildly_venomous
+venomType: cytotoxic
+dangerSummary: >-
+  Its mild venom can make a bitten hand swollen and sore, but does not endanger life.
+keyFeatures:
+  - Slender, with yellow or cream stripes on a brown body
+  - Pale bars, spots or a forked line on top of the head
+  - Fine pale or dotted line along the spine
+  - Races over open sand by day
+lengthMinCm: 22
+lengthAvgCm: 70
+lengthMaxCm: 140
+headShapes: [slightly_distinct, pointed_snout, blunt_rounded]
+scaleTypes: [smooth]
+habitats: [arid_desert, fynbos, savanna, grassland, coastal, rocky]
+colors: [brown, yellow, cream, grey, olive, black, red_orange]
+patterns: [striped, speckled, spotted]
+behaviors: [climbs]
+activityTimes: [day]
+encounterFrequency: common
+sections:
+  identification: >-
+    A large-eyed, long-tailed snake with 17 rows of smooth scales at midbody. Three regional forms were once treated as
+    species, but proved to be genetically one. The south-western Cape form is dark brown, with a thin yellow spinal
+    line, a yellow stripe on each side and pale bars across the back of the head. The Namib form, *Psammophis
+    namibensis*, grows longest; it has a spotted or barred head, and its dark back is often broken up by pale dots. The
+    Kalahari form, *Psammophis trinasalis*, is lighter or redder, with a pale line that forks on the crown. The belly is
+    whitish, often with a grey or yellowish central band. Juveniles resemble the local adults.
+  habitat: >-
+    Sandy ground throughout the dry west: coastal fynbos and strandveld north of Cape Town, Namaqualand, the Namib, and
+    the Kalahari of Namibia and Botswana, extending east into the Free State, North West and Limpopo. Near Cape Town,
+    much of its habitat has been ploughed or built over.
+  behaviour: >-
+    It is abroad even in considerable heat, sprinting from one patch of shade to the next and climbing into shrubs to
+    get off the burning sand. Rodent burrows serve as its night-time refuge. It nearly always sees a person first and
+    flees, but will bite if it is caught.
+  diet: >-
+    Mainly sand lizards, skinks and agamas, which it pursues at speed. Small rodents and other snakes are sometimes
+    overpowered.
+  reproduction: >-
+    Up to eight eggs are laid in summer. Hatchlings of the Cape form are 22–24 cm long.
+  venom: >-
+    The fangs are set well back, so the snake has to chew to inject much. Pain and swelling near the bite may follow and
+    can last some days; swelling that spreads should be seen by a doctor. The Cape Cobra hunts the same ground by day,
+    and never has lengthwise stripes.
+range:
+  - [[11.3, -16.8], [14.2, -17.0], [16.4, -18.3], [19.8, -19.2], [23.7, -19.1], [25.2, -21.2], [25.8, -24.2],
+     [27.8, -24.1], [29.7, -21.8], [31.3, -21.8], [32.0, -23.3], [31.0, -25.3], [29.7, -26.8], [27.5, -28.6],
+     [26.2, -30.0], [26.0, -31.8], [24.0, -32.2], [23.3, -31.0], [23.5, -29.6], [19.4, -29.5], [18.8, -30.8],
+     [19.6, -31.8], [21.6, -31.8], [21.6, -33.2], [19.5, -34.1], [18.2, -34.4], [17.4, -33.0], [17.6, -31.9],
+     [16.3, -29.2], [15.3, -28.2], [14.5, -26.5], [13.9, -22.4], [12.5, -20.2], [11.5, -18.3]]

@@ -1,0 +1,48 @@
+commonName: Cream-spotted Mountain Snake
+altNames: [Roomgevlekte bergslang]
+scientificName: Montaspis gilvomaculata
+synonyms: []
+family: Lamprophiidae
+taxonKey: '29365'
+inReducedEdition: false
+dangerLevel: mildly_venomous
+venomType: cytotoxic
+dangerSummary: >-
+  Back-fanged, with a venom that has never been studied; it is not thought dangerous, but have any bite seen by a
+  doctor.
+keyFeatures:
+  - Shiny blackish body with cream spots on the lips
+  - Cream markings on the chin and throat
+  - Only beside high Drakensberg streams and marshes
+lengthMinCm: null
+lengthAvgCm: 35
+lengthMaxCm: 50
+headShapes: [slightly_distinct, indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [grassland, wetland_aquatic, rocky]
+colors: [black, brown, cream]
+patterns: [plain, spotted]
+behaviors: [swims]
+activityTimes: [day]
+encounterFrequency: rare
+sections:
+  identification: >-
+    A short, sturdy snake, glossy black-brown above, with conspicuous cream spots along the lips and cream markings on
+    the throat. The head is only slightly wider than the neck and the pupil is round. The smooth scales are in 21 rows
+    at midbody. What hatchlings look like is not known.
+  habitat: >-
+    Streamsides and marshy grassland in the KwaZulu-Natal Drakensberg, between about 1 870 and 2 860 metres above sea
+    level. It may extend into Lesotho.
+  behaviour: >-
+    The species was described in 1991 and is known from only four specimens. It appears to forage by day in wet
+    vegetation near cold mountain water. A photograph of one, taken from a distance, would be of real scientific value.
+  diet: >-
+    Frogs are the only prey recorded.
+  reproduction: >-
+    It lays eggs; the scant records are of four and six.
+  venom: >-
+    Two large, grooved teeth sit at the back of each upper jaw. The venom is unstudied, so its type is an assumption
+    based on the local swelling that most small back-fanged snakes cause. A dark snake in these mountains is far more
+    likely to be a Rinkhals, which is dangerous and spits.
+range:
+  - [[28.8, -28.6], [29.3, -28.7], [29.7, -29.3], [29.4, -29.9], [29.1, -30.2], [28.8, -29.9], [29.1, -29.3]]

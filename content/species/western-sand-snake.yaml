@@ -1,0 +1,50 @@
+commonName: Western Sand Snake
+altNames: [Western Whip Snake, Westelike sandslang]
+scientificName: Psammophis trigrammus
+synonyms: []
+family: Psammophiidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: mildly_venomous
+venomType: cytotoxic
+dangerSummary: >-
+  A back-fanged lizard hunter whose venom is not considered a danger to people.
+keyFeatures:
+  - Exceptionally thin, with a very long tail
+  - Pale grey-brown, becoming reddish or yellowish behind
+  - Stripes faint or absent
+lengthMinCm: null
+lengthAvgCm: 75
+lengthMaxCm: 120
+headShapes: [slightly_distinct, pointed_snout]
+scaleTypes: [smooth]
+habitats: [arid_desert, rocky, savanna]
+colors: [grey, brown, olive, red_orange, yellow, cream]
+patterns: [plain, striped]
+behaviors: [climbs]
+activityTimes: [day]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    Even for a sand snake this species is drawn out, the tail making up over a third of its length. It is pale olive or
+    grey-brown in front, often warming to reddish or yellowish brown towards the rear. Some have a dark line along the
+    spine with a vague pale stripe either side; others are plain. The head is long, with white lips and large eyes, and
+    the underside is off-white with a greyish middle. The young are little known. A count around the thin midbody gives
+    17 smooth scales.
+  habitat: >-
+    Arid scrub on rocky ground and along dry river beds, down the inland margin of the Namib from the Kunene to the
+    Richtersveld.
+  behaviour: >-
+    It hunts in full sun and covers open ground so quickly that few observers get a second look. Shrubs and stones give
+    it shade and refuge.
+  diet: >-
+    Chiefly skinks and sand lizards, taken on the run.
+  reproduction: >-
+    Eggs are laid, but how many and when has not been well recorded.
+  venom: >-
+    Little has been published on its bite, which is expected to cause slight local swelling at most. In northern Namibia
+    a long, greyish, speedy snake may be a Black Mamba, so never try to head one off.
+range:
+  - [[11.8, -16.8], [14.2, -17.0], [16.1, -17.8], [16.7, -19.2], [16.8, -21.2], [17.3, -22.6], [17.4, -24.0],
+     [18.2, -25.0], [18.3, -28.8], [16.8, -29.0], [16.2, -27.6], [15.5, -25.8], [14.9, -24.0], [14.4, -22.2],
+     [13.2, -20.1], [12.0, -18.1]]
