@@ -32,6 +32,7 @@ sections:
     belly and extends onto the lips and the lowest part of the flanks. Juveniles have the same two-tone colouring. The
     eyes are tiny, the tail ends in a short spine, and there are usually 23–25 rows of smooth scales at midbody.
 
+
     The beak makes it a dangerous double of the harmless beaked blind snakes and shovel-snouts, and of the quill-snouted
     snakes. A digging snout is never proof that a snake can be touched.
   habitat: >-

@@ -32,6 +32,7 @@ sections:
     head shields, and the mouth is tucked under a projecting snout. Small scales of one size, in 30 or slightly more
     rows, go right round the body, and the tail ends in a tiny spine.
 
+
     Bibron's stiletto snake is also shiny and dark, with no neck and a spiked tail. It is slimmer and has broad belly
     scales, but never turn a snake over to look.
   habitat: >-

@@ -34,6 +34,7 @@ sections:
     young resemble the adults, and all turn a cloudy blue-grey before shedding. The smooth scales usually lie in 21–23
     rows at midbody.
 
+
     Blind snakes, purple-glossed snakes, wolf snakes and young mole snakes are all confused with it, even by experienced
     people. Leave every small dark snake alone.
   habitat: >-

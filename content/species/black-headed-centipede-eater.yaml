@@ -31,6 +31,7 @@ sections:
     grey-brown, occasionally with a fine dark line along the spine, and the belly is whitish. Hatchlings are miniatures
     of their parents. The snout is rounded and the smooth scales are in 15 rows at midbody.
 
+
     Be careful with any small snake that is dark along its whole length, since that could be a stiletto snake. Young
     rinkhals and cobras can also have dark heads or throat bands.
   habitat: >-

@@ -32,6 +32,7 @@ sections:
     twice the length of males. The snout is rounded and the eyes tiny, and there are usually 19–21 scale rows at
     midbody.
 
+
     Males and youngsters match Bibron's stiletto snake in size as well as colour. This species has a blunter tail,
     without a spike, but do not go close enough to check.
   habitat: >-

@@ -31,6 +31,7 @@ sections:
     below. The young are flesh-coloured all over. A yellowish, horny beak tips the snout, the eyes are two dark points,
     and the very short tail carries a spine. There are 26–30 scale rows, with no enlarged plates along the belly.
 
+
     Stiletto snakes are normally darker and lack the chequering, but wet soil and torchlight can hide the difference.
   habitat: >-
     The blind snake most people in the Cape and the central interior will meet. It lives in fynbos, Karoo scrub,

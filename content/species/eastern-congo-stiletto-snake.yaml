@@ -31,6 +31,7 @@ sections:
     snout is rounded, the eyes are minute, and the head runs into the body without narrowing. A small spike finishes the
     short tail. Most adults measure 30–40 cm and have 19–21 rows of smooth scales at midbody.
 
+
     Separating it from Bibron's stiletto snake, which lives in the same area, means examining the scales under the tail,
     a job for a museum. It also passes easily for a common purple-glossed snake or a dark blind snake. That mistake is
     how people come to be bitten.

@@ -33,6 +33,7 @@ sections:
     set off from the body, the eyes are small, and the tail is short. Its smooth scales number 23–27 rows at midbody.
     Most are well under a metre long, though the largest reach 1.2 m.
 
+
     It lacks the violet shine of the purple-glossed snakes, but that is too slight a difference to rely on. A young one
     is very hard to tell from a stiletto snake. Both are dangerous, so stand back from any plain black snake.
   habitat: >-

@@ -33,6 +33,7 @@ sections:
     down the back. Some are simply barred in black and yellow. The young are as vivid as the adults. The head is no
     wider than the neck, and there are 15 rows of smooth scales at midbody.
 
+
     Barred individuals are confused with the coral shield cobra and young garter snakes, which are dangerous.
   habitat: >-
     Fynbos, coastal scrub and grassland from Namaqualand and Cape Town along the south coast to KwaZulu-Natal, and over
