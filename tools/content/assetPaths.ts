@@ -1,0 +1,25 @@
+import path from 'node:path';
+import type { AssetPath } from '../../src/species/schema';
+
+export const BASE_MAP_ASSET: AssetPath = 'maps/base.webp';
+
+function toAssetName(text: string): string {
+  return text.toLowerCase().replace(/[^a-z0-9]/g, '_');
+}
+
+export function getMapAsset(speciesId: string): AssetPath {
+  return `maps/${toAssetName(speciesId)}.webp`;
+}
+
+export function getPhotographAsset(speciesId: string, fileName: string): AssetPath {
+  return `photos/${toAssetName(speciesId)}_${toAssetName(path.parse(fileName).name)}.webp`;
+}
+
+/** Follows Metro's rule: lower case, no extension, `/` becomes `_`, and other punctuation is dropped. */
+export function getAndroidResourceName(asset: AssetPath): string {
+  return asset
+    .replace(/\.\w+$/, '')
+    .toLowerCase()
+    .replaceAll('/', '_')
+    .replace(/[^a-z0-9_]/g, '');
+}
