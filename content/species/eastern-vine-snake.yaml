@@ -1,0 +1,61 @@
+commonName: Eastern Vine Snake
+altNames: [Eastern Twig Snake, Twig Snake, Mozambique Vine Snake, Mozambique Twig Snake]
+scientificName: Thelotornis mossambicanus
+synonyms: [Thelotornis capensis mossambicanus]
+family: Colubridae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: dangerous
+venomType: haemotoxic
+dangerSummary: >-
+  Its slow-acting venom stops blood clotting and can kill. No antivenom covers it, and any bite needs a hospital, however
+  slight it seems.
+keyFeatures:
+  - Stick-thin, bark-coloured body with a very long tail
+  - Narrow, pointed head with a plain green or brown crown
+  - Speckled brown sides to the head, and a horizontal pupil
+  - Puffs out a black-marked throat when threatened
+lengthMinCm: 23
+lengthAvgCm: 100
+lengthMaxCm: 145
+headShapes: [pointed_snout, slightly_distinct, distinct_triangular]
+scaleTypes: [keeled, rough, smooth]
+habitats: [forest, savanna, coastal, urban]
+colors: [grey, brown, green, olive, pink, cream, black]
+patterns: [speckled, blotched, banded, plain]
+behaviors: [climbs, inflates_neck]
+activityTimes: [day]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    Easily taken for a length of dead creeper, this snake is hardly thicker than a finger even when a metre long. Its
+    grey or brownish body is marbled like lichen-covered bark, with oblique whitish bars and dark smudges on the neck.
+    The head is long and flat, the pupil horizontal and the tongue red with a black fork. There are 19 rows of narrow,
+    faintly keeled scales.
+
+
+    The top of the head is typically unmarked green, though in some populations it is pale brown and may be lightly
+    speckled. The temples are brown with black dots, where the Southern Vine Snake has pink ones edged in black.
+    Juveniles share the adults' camouflage.
+  habitat: >-
+    This is an East African snake that reaches its southern limit in central Mozambique and Zimbabwe's Eastern
+    Highlands. It favours the edges and clearings of evergreen forest, moist woodland and coastal bush, and will live in
+    hedges and orchards.
+  behaviour: >-
+    Active in daylight, it relies on stillness and may use the same perch for days. Grooves along the snout let both eyes
+    look forward, so it judges distance well. It usually stays frozen as people pass, which puts anyone cutting bush or
+    picking fruit at some risk of touching it. A ballooning throat is its warning that it is about to strike.
+  diet: >-
+    Lizards make up the bulk of its food, with tree frogs, snakes, birds and small mammals taken as chances arise. It
+    creeps up in short, swaying advances and hangs on until its venom works.
+  reproduction: >-
+    Clutches of 4–18 elongated eggs are laid during the rainy season and left to incubate unattended. The hatchlings
+    measure 23–30 cm.
+  venom: >-
+    Fangs towards the back of the jaw deliver a venom that destroys the blood's ability to clot. Feeling well afterwards
+    means nothing: bleeding from the gums, old cuts and internal organs may only start the next day. Get to a hospital
+    without waiting for symptoms. No antivenom is available for vine snake bites, so care rests on blood tests and
+    supportive treatment.
+range:
+  - [[32.9, -15.7], [32.1, -16.9], [31.8, -18.2], [31.9, -19.6], [31.9, -20.6], [32.9, -21.6], [34.2, -22.0], [35.1, -22.5],
+    [35.9, -22.3], [35.6, -20.4], [37.0, -18.8], [35.8, -17.0], [34.4, -15.9]]
