@@ -26,9 +26,9 @@ encounterFrequency: rare
 sections:
   identification: >-
     A muscular little python, reddish brown to nearly black, scattered with cream or yellowish spots, loops and bands,
-    each rimmed in black. Pale lines frame a dark triangle on the head, which is covered in tiny beaded scales. The belly
-    is yellowish and the upper lip has a row of heat-sensing pits. Hatchlings carry the same design. Its thick body and
-    wide head can suggest a Puff Adder.
+    each rimmed in black. Pale lines frame a dark triangle on the head, which is covered in tiny beaded scales. The
+    belly is yellowish and the upper lip has a row of heat-sensing pits. Hatchlings carry the same design. Its thick
+    body and wide head can suggest a Puff Adder.
   habitat: >-
     Boulder-strewn mountains, koppies and dry river gorges in Namibia, from the Kunene to the highlands south of
     Windhoek. It also lives in south-western Angola.

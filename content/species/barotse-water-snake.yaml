@@ -33,8 +33,8 @@ sections:
     Papyrus beds and permanently flooded channels of the Okavango Delta and the Chobe system in northern Botswana,
     continuing up the Zambezi to the Barotse floodplain of Zambia.
   behaviour: >-
-    Little has been recorded of its habits. It forages after dark in water and among floating plants, and seems much less
-    irritable than its garden-dwelling cousin.
+    Little has been recorded of its habits. It forages after dark in water and among floating plants, and seems much
+    less irritable than its garden-dwelling cousin.
   diet: Only frogs and their eggs have been found in its diet.
   reproduction: Females lay 6–13 eggs. Where they nest in so wet a place is poorly known.
   venom: >-

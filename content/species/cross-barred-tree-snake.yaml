@@ -25,10 +25,10 @@ activityTimes: [night]
 encounterFrequency: rare
 sections:
   identification: >-
-    Yellower and usually smaller than the Marbled Tree Snake, with a closely spaced series of reddish-brown blotches that
-    leave pale bars across the back. The pattern is sharpest in the young and blurs towards the tail in adults. The head
-    is mottled yellow and brown, and a brown line passes through the eye to the corner of the jaw. Its pale tongue has a
-    dark band near the fork.
+    Yellower and usually smaller than the Marbled Tree Snake, with a closely spaced series of reddish-brown blotches
+    that leave pale bars across the back. The pattern is sharpest in the young and blurs towards the tail in adults. The
+    head is mottled yellow and brown, and a brown line passes through the eye to the corner of the jaw. Its pale tongue
+    has a dark band near the fork.
   habitat: >-
     Coastal thicket, palms, bamboo and waterside vegetation in Mozambique, south to about Maputo Bay. Records from this
     region are few and scattered, so the map is uncertain; it is better known in Malawi, Tanzania and Kenya.
@@ -37,7 +37,7 @@ sections:
     pools where frogs call. It may strike when uncovered.
   diet: Reed frogs and other climbing frogs, along with geckos.
   reproduction: The few known clutches held 7–9 eggs. Newly hatched snakes are around 20 cm.
-  venom: Almost nothing is known of the venom, but no harmful bite is on record.
+  venom: Almost nothing is known of the venom, but it is thought to have only slight effects on people.
 range:
   - [[32.3, -25.7], [32.3, -26.7], [32.8, -26.9], [33.3, -26.6], [33.3, -25.6], [32.8, -25.4]]
   - [[34.4, -18.4], [34.2, -19.6], [34.6, -20.6], [34.7, -22.0], [34.9, -23.0], [35.9, -22.9], [35.7, -20.4], [36.8, -18.9],

@@ -42,9 +42,9 @@ sections:
     Highlands. It favours the edges and clearings of evergreen forest, moist woodland and coastal bush, and will live in
     hedges and orchards.
   behaviour: >-
-    Active in daylight, it relies on stillness and may use the same perch for days. Grooves along the snout let both eyes
-    look forward, so it judges distance well. It usually stays frozen as people pass, which puts anyone cutting bush or
-    picking fruit at some risk of touching it. A ballooning throat is its warning that it is about to strike.
+    Active in daylight, it relies on stillness and may use the same perch for days. Grooves along the snout let both
+    eyes look forward, so it judges distance well. It usually stays frozen as people pass, which puts anyone cutting
+    bush or picking fruit at some risk of touching it. A ballooning throat is its warning that it is about to strike.
   diet: >-
     Lizards make up the bulk of its food, with tree frogs, snakes, birds and small mammals taken as chances arise. It
     creeps up in short, swaying advances and hangs on until its venom works.

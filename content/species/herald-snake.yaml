@@ -36,13 +36,13 @@ sections:
     clearer speckling.
   habitat: >-
     Damp places throughout the wetter south and east, from Cape Town to Zimbabwe and Mozambique, and west to the
-    Okavango and Namibia's northern rivers. It is among the most familiar garden snakes, sheltering in rockeries, compost
-    heaps and builders' rubble.
+    Okavango and Namibia's northern rivers. It is among the most familiar garden snakes, sheltering in rockeries,
+    compost heaps and builders' rubble.
   behaviour: >-
     It comes out after dark, especially in wet weather, and often hunts around ponds and outside lights where toads
     gather. When disturbed it draws back, spreads its jaws to flare the lips, hisses and strikes again and again. The
-    display makes it look very like an adder. Its name comes from the Eastern Province Herald, the newspaper that first
-    reported it locally.
+    display makes it look very like an adder. Its name comes from the Eastern Province Herald, the newspaper said to
+    have first reported it locally.
   diet: >-
     Toads and frogs, including rain frogs, are its staple. It grips them until the venom takes effect. Geckos and other
     small lizards are an occasional extra.
@@ -51,8 +51,8 @@ sections:
     two months later into young of 8–18 cm.
   venom: >-
     The blade-like back fangs carry a mild venom that subdues amphibians. People suffer little more than bleeding
-    punctures and slight local soreness, and no antivenom is needed. Night adders hunt toads in the same gardens, so
-    go to hospital if a bite swells or you are unsure of the snake.
+    punctures and slight local soreness, and no antivenom is needed. Night adders hunt toads in the same gardens, so go
+    to hospital if a bite swells or you are unsure of the snake.
 range:
   - [[17.6, -31.1], [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5],
     [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0], [26.0, -17.0], [18.5, -17.0],

@@ -31,8 +31,8 @@ sections:
     is light brown with pale flecks. The underside is creamy, and the smooth scales are in 17 rows. Its head shape can
     bring an adder to mind, but no local adder is so thin.
   habitat: >-
-    Tall riverside forest and lowland thicket in Zululand, Eswatini, the Lowveld, south-eastern Zimbabwe and
-    Mozambique. It sometimes moves into the thatched roofs of camps.
+    Tall riverside forest and lowland thicket in Zululand, Eswatini, the Lowveld, south-eastern Zimbabwe and Mozambique.
+    It sometimes moves into the thatched roofs of camps.
   behaviour: >-
     Hidden in a tree hollow or behind bark until dusk, it then works its way along branches and reeds. Under threat it
     lifts its forebody into open loops and jabs quickly.

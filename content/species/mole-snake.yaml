@@ -48,11 +48,12 @@ sections:
     Adults constrict mole-rats, golden moles, gerbils and other rodents, which makes them valuable to farmers. Some raid
     nests for chicks and eggs, including those of seabirds. Juveniles live mostly on lizards.
   reproduction: >-
-    Males fight in spring and gash each other badly, so many carry scars. In late summer or autumn the female gives birth
-    to 25–50 young, exceptionally 95, each 20–31 cm long.
+    Males fight in spring and gash each other badly, so many carry scars. In late summer or autumn the female gives
+    birth to 25–50 young, exceptionally 95, each 20–31 cm long.
   venom: >-
-    It has no venom, but its strong jaws and cutting teeth can slice skin deeply enough to need a doctor. Unless the snake
-    has been identified by an expert, treat a bite from any large plain snake as a possible cobra bite and go to hospital.
+    It has no venom, but its strong jaws and cutting teeth can slice skin deeply enough to need a doctor. Unless the
+    snake has been identified by an expert, treat a bite from any large plain snake as a possible cobra bite and go to
+    hospital.
 range:
   - [[12.6, -16.7], [13.1, -19.0], [13.6, -21.8], [14.4, -23.2], [15.0, -25.4], [15.2, -27.5], [16.1, -29.0], [17.5, -31.8],
     [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8],

@@ -27,8 +27,8 @@ encounterFrequency: common
 sections:
   identification: >-
     A slim grey or brown snake with a chain of dark diamonds or squares along the spine and narrow bars on the flanks.
-    One or more dark Vs point forward on the neck, usually with thinner ones on the small, bullet-shaped head. The pupils
-    are vertical and the scales strongly keeled. Some are reddish, and a plain brown form occurs, chiefly on the
+    One or more dark Vs point forward on the neck, usually with thinner ones on the small, bullet-shaped head. The
+    pupils are vertical and the scales strongly keeled. Some are reddish, and a plain brown form occurs, chiefly on the
     highveld. Hatchlings are marked like their parents.
 
 
@@ -43,8 +43,8 @@ sections:
     into loops and slides them against each other, so that saw-edged scales on its sides produce a loud hiss. It then
     flattens its head and strikes with the dark mouth wide open. All of this is bluff.
   diet: >-
-    Nothing but birds' eggs, which may be three times as wide as its head. Bony spurs inside the neck crack the shell; the
-    snake swallows the contents and spits out the remains in a neat bundle. It fasts outside the nesting season.
+    Nothing but birds' eggs, which may be three times as wide as its head. Bony spurs inside the neck crack the shell;
+    the snake swallows the contents and spits out the remains in a neat bundle. It fasts outside the nesting season.
   reproduction: >-
     It lays 6–25 eggs in summer and may produce a second clutch. Most hatchlings are 21–26 cm long, though much smaller
     ones are recorded.

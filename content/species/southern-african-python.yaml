@@ -29,20 +29,20 @@ sections:
   identification: >-
     By far the region's largest snake, although any over 5 metres is now exceptional. The back is olive to grey-brown,
     with black-edged brown blotches that join up irregularly, and smaller patches on the flanks. A dark spearhead covers
-    the crown, outlined by a pale stripe on each side. The belly is whitish with dark speckles. The scales are very small
-    and smooth, with an oily sheen in sunlight, and there are heat-sensing pits in the lips.
+    the crown, outlined by a pale stripe on each side. The belly is whitish with dark speckles. The scales are very
+    small and smooth, with an oily sheen in sunlight, and there are heat-sensing pits in the lips.
 
 
     Brooding females turn almost black. Youngsters are brighter than adults and can be confused with a Puff Adder, which
     is stubbier and has rough scales.
   habitat: >-
-    Savanna, riverine bush, rocky hills and lowland forest, commonly near water, as well as cane fields and farmyards. It
-    ranges from KwaZulu-Natal and the northern provinces into Eswatini, Mozambique, Zimbabwe, Botswana and the northern
-    half of Namibia. It is scarce in the Kalahari, and has been reintroduced in the Eastern Cape.
+    Savanna, riverine bush, rocky hills and lowland forest, commonly near water, as well as cane fields and farmyards.
+    It ranges from KwaZulu-Natal and the northern provinces into Eswatini, Mozambique, Zimbabwe, Botswana and the
+    northern half of Namibia. It is scarce in the Kalahari, and has been reintroduced in the Eastern Cape.
   behaviour: >-
     It hunts mostly after dark, lying in ambush beside a path or submerged at the water's edge, and basks by day near an
-    aardvark hole or rock crevice. It swims and climbs well. A threatened python hisses loudly and can lunge a surprising
-    distance. It is protected by law in South Africa.
+    aardvark hole or rock crevice. It swims and climbs well. A threatened python hisses loudly and can lunge a
+    surprising distance. It is protected by law in South Africa.
   diet: >-
     Dassies, cane rats, hares, monkeys, small antelope, birds and leguaans, and now and then a crocodile, all killed by
     constriction. Poultry, goats and dogs are also taken.
@@ -50,9 +50,9 @@ sections:
     The female lays 30–60 eggs, exceptionally 100, usually in a burrow. She basks and then coils around them to pass on
     the warmth, and stays with the 45–75 cm hatchlings for about two weeks.
   venom: >-
-    Pythons have no venom, so antivenom plays no part in treatment. Their many long, backward-curving teeth rip the skin,
-    and a bite needs a hospital for cleaning, stitches and care against infection. Attacks on people are very rare, but
-    deaths have occurred. Keep children and dogs well away.
+    Pythons have no venom, so antivenom plays no part in treatment. Their many long, backward-curving teeth rip the
+    skin, and a bite needs a hospital for cleaning, stitches and care against infection. Attacks on people are very
+    rare, but deaths have occurred. Keep children and dogs well away.
 range:
   - [[11.4, -16.7], [11.7, -18.2], [13.1, -20.3], [14.5, -22.8], [16.2, -24.7], [18.5, -25.5], [18.5, -27.9], [20.3, -28.1],
     [21.8, -27.3], [23.6, -27.5], [25.5, -27.5], [26.8, -26.6], [29.2, -26.6], [29.3, -27.7], [28.6, -29.2], [28.5, -31.0],

@@ -1,0 +1,44 @@
+commonName: Angolan Shovel-snout
+altNames: [Angola Shovel-snout]
+scientificName: Prosymna angolensis
+synonyms: []
+family: Prosymnidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: A tiny eater of reptile eggs that has no venom and cannot hurt a person.
+keyFeatures:
+  - Small and yellowish brown, with a dark patch on the nape
+  - Often paired black spots along the back
+  - Flat, wedge-shaped snout
+lengthMinCm: null
+lengthAvgCm: 23
+lengthMaxCm: 36
+headShapes: [hooked_snout, indistinct, pointed_snout, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [savanna]
+colors: [yellow, brown, grey, cream, black]
+patterns: [spotted, blotched, plain, speckled]
+behaviors: [burrows]
+activityTimes: [night]
+encounterFrequency: rare
+sections:
+  identification: >-
+    A short, cylindrical snake with a sharp-edged snout and a stubby tail ending in a spine. It is pale yellow-brown or
+    greyish, with a blackish collar or blotch behind the head and often a bar between the eyes. The back may be nearly
+    plain or carry two rows of black spots, which are larger and more joined up in snakes from the Kalahari sands in the
+    east. The belly is whitish. No separate juvenile pattern is known. The boldly spotted Kalahari form was named
+    *Prosymna lisima* in 2022.
+  habitat: >-
+    Mopane and other dry woodland on sandy soil across northern Namibia and northern Botswana, just entering western
+    Zimbabwe.
+  behaviour: >-
+    Very few have been found in the region. It lives in the top layer of soil and under fallen wood, and is most likely
+    to show itself on a rainy summer night.
+  diet: It swallows the soft-shelled eggs of lizards and other reptiles, and apparently nothing else.
+  reproduction: The female probably lays three to six eggs, as other shovel-snouts do.
+  venom: It has no venom apparatus, and the spike on its tail is not a sting.
+range:
+  - [[11.9, -16.8], [12.6, -18.0], [14.5, -19.2], [16.0, -20.0], [18.4, -19.9], [19.8, -19.3], [22.0, -19.9], [25.5, -19.9],
+    [27.8, -19.9], [27.9, -18.6], [27.0, -17.4], [24.0, -17.0], [19.0, -16.9]]

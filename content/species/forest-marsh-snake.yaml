@@ -1,0 +1,44 @@
+commonName: Forest Marsh Snake
+altNames: [Southern Forest Marsh Snake]
+scientificName: Natriciteres sylvatica
+synonyms: [Natriciteres variegata sylvatica]
+family: Colubridae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: Has no venom, and is far more likely to wriggle away than to bite.
+keyFeatures:
+  - Small, dark olive to black body
+  - Often a faint yellow collar
+  - Yellow or orange underside and dark-edged lip scales
+lengthMinCm: null
+lengthAvgCm: 30
+lengthMaxCm: 46
+headShapes: [slightly_distinct, indistinct, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [forest, wetland_aquatic, coastal]
+colors: [olive, black, brown, grey, yellow, red_orange]
+patterns: [plain, striped, speckled]
+behaviors: [swims]
+activityTimes: [day, night]
+encounterFrequency: rare
+sections:
+  identification: >-
+    A short, smooth snake, deep olive, chestnut or black above. A darker strip may run down the back between two lines
+    of white pinpricks, and there is often a yellowish collar, clearest in juveniles. The belly is yellow to orange with
+    grey margins. It has fewer scale rows than the Olive Marsh Snake and prefers shadier places. Take care with any
+    small blackish snake in leaf litter, as the venomous stiletto snake lives there too.
+  habitat: >-
+    The damp edges of mountain and lowland evergreen forest in eastern Zimbabwe and central Mozambique, and separately
+    on the coastal plain from around Maputo to St Lucia.
+  behaviour: >-
+    It shelters beneath rotting logs and searches seeps and shallow pools at almost any hour. The tail breaks easily,
+    letting it escape while an attacker is left holding the tip.
+  diet: Forest frogs and small fish. It has also been known to eat fishing spiders.
+  reproduction: The female produces five to seven eggs; little else is known about its breeding.
+  venom: With neither venom nor fangs, it poses no risk to people or pets.
+range:
+  - [[33.8, -16.4], [32.6, -17.6], [32.4, -19.3], [32.1, -20.4], [32.4, -21.4], [33.8, -21.4], [35.2, -20.4], [36.7, -18.9],
+    [35.6, -17.2]]
+  - [[32.3, -25.0], [32.0, -26.4], [31.9, -28.4], [32.7, -28.7], [33.3, -27.2], [33.6, -25.1]]

@@ -1,0 +1,43 @@
+commonName: Mozambique Shovel-snout
+altNames: [Jan's Shovel-snout]
+scientificName: Prosymna janii
+synonyms: [Prosymna jani]
+family: Prosymnidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: harmless
+venomType: none
+dangerSummary: May rear up and gape, but it is a bluffer with no venom.
+keyFeatures:
+  - Bold black markings across the head and neck
+  - Yellowish or reddish body with paired dark spots
+  - Small, with keeled scales and a flat snout
+lengthMinCm: null
+lengthAvgCm: 22
+lengthMaxCm: 31
+headShapes: [hooked_snout, indistinct, blunt_rounded]
+scaleTypes: [keeled, smooth]
+habitats: [coastal, forest, savanna, grassland]
+colors: [yellow, brown, red_orange, cream, black, pink]
+patterns: [spotted, blotched, banded]
+behaviors: [burrows]
+activityTimes: [night]
+encounterFrequency: rare
+sections:
+  identification: >-
+    This is the one shovel-snout in the region with keeled scales. Black bands across the head link up with a broad
+    patch on the nape, enclosing pale spaces. Behind this, two rows of dark spots run along a cream, yellow or light
+    red-brown back, shrinking and vanishing before the tail. The belly is white, and juveniles differ only in size. Its
+    spots might suggest a newly hatched night adder, but there is no V on the head.
+  habitat: >-
+    Deep, loose sand under dune forest, woodland and coastal grassland, from northern KwaZulu-Natal through southern
+    Mozambique to about Vilankulo.
+  behaviour: >-
+    It spends the day buried and prowls through the litter by night. For so small a snake it has a dramatic threat
+    display, lifting its front coils off the ground and swaying with its mouth open.
+  diet: Small reptile eggs, located in the sand by scent, are its only known food.
+  reproduction: Up to five elongated eggs are laid in early summer.
+  venom: Despite the show, it has neither fangs nor venom.
+range:
+  - [[31.7, -28.9], [31.8, -27.0], [31.9, -25.2], [32.4, -23.3], [33.8, -22.6], [34.9, -21.8], [35.9, -21.9], [36.0, -24.6],
+    [33.7, -25.8], [33.2, -27.8], [32.4, -29.1]]
