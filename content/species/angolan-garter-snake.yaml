@@ -1,0 +1,53 @@
+commonName: Angolan Garter Snake
+altNames: [Half-banded Garter Snake]
+scientificName: Elapsoidea semiannulata
+synonyms: [Elapsoidea semiannulata semiannulata]
+family: Elapidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: dangerous
+venomType: mixed
+dangerSummary: >-
+  No deaths are known, but this cobra relative's venom is poorly understood, so every bite needs a hospital.
+keyFeatures:
+  - Glossy dark back above a white belly
+  - Narrow white bands that fade with age
+  - Short head no wider than the neck
+lengthMinCm: 14
+lengthAvgCm: 45
+lengthMaxCm: 67
+headShapes: [indistinct, blunt_rounded, slightly_distinct]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [savanna, grassland, forest]
+colors: [black, grey, brown, cream, yellow]
+patterns: [banded, plain]
+behaviors: [burrows, inflates_neck]
+activityTimes: [night]
+encounterFrequency: rare
+sections:
+  identification: >-
+    The scientific name means half-ringed: the white or cream bands cross the black back but do not continue under the
+    body. They are sharpest in juveniles, which also have a pale head. Half-grown snakes show pairs of hairline bars,
+    and mature ones may be entirely dark grey, brown or black on top. At every age the belly and the lowest part of the
+    flanks are white, whereas the Zambezi Garter Snake is dusky beneath. The snout is rounded, the tail brief and the
+    smooth scales arranged in 13 rows.
+  habitat: >-
+    Woodland and savanna on deep sand in northern and north-eastern Namibia, reaching the adjoining corner of Botswana.
+    This is the southern fringe of a range that stretches through Angola to West Africa. Older records from farther east
+    refer to the Zambezi Garter Snake, once treated as its subspecies.
+  behaviour: >-
+    Rarely encountered here, it passes dry spells below ground and forages on damp summer nights. Its movements are slow
+    and it makes no hooded display. An alarmed one is more likely to squirm and hide its head than to strike, though
+    that cannot be relied on.
+  diet: >-
+    Skinks, geckos, frogs and small snakes are taken, and it has been known to swallow its own kind.
+  reproduction: >-
+    An egg-layer, producing as many as 10 at a time. The young start life at about 14–16 cm.
+  venom: >-
+    Short fangs at the front of the mouth deliver a small quantity of venom. Information on bites is scanty; pain,
+    swelling and tender glands are the most probable results, and more general illness is possible. There is no
+    antivenom known to cover this garter snake. Medical staff at a hospital should keep the patient under watch.
+range:
+  - [[15.8, -17.0], [18.5, -16.9], [21.5, -17.4], [24.3, -17.1], [25.2, -17.6], [24.6, -18.5], [23.5, -19.1],
+     [21.8, -19.3], [21.5, -20.7], [20.9, -21.9], [20.1, -22.5], [19.1, -22.3], [18.8, -21.0], [17.7, -19.8],
+     [16.7, -18.7], [15.9, -17.9]]

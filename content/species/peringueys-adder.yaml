@@ -1,0 +1,53 @@
+commonName: Péringuey's Adder
+altNames: [Sidewinding Adder, Namib Dune Adder, Namib Dwarf Sand Adder]
+scientificName: Bitis peringueyi
+synonyms: []
+family: Viperidae
+taxonKey: '30857'
+inReducedEdition: false
+dangerLevel: dangerous
+venomType: cytotoxic
+dangerSummary: >-
+  The venom is weak for an adder and mostly causes local pain and swelling, but a bite should still go to hospital.
+keyFeatures:
+  - Eyes set on top of a flat, rounded head
+  - Tiny and sand-coloured, with faint spots and no horns
+  - Sidewinds across dunes and sinks into the sand
+lengthMinCm: 8
+lengthAvgCm: 23
+lengthMaxCm: 33
+headShapes: [distinct_triangular, blunt_rounded, slightly_distinct]
+scaleTypes: [keeled, rough, granular]
+habitats: [arid_desert, coastal]
+colors: [cream, brown, yellow, red_orange, pink, grey]
+patterns: [spotted, speckled, plain, blotched]
+behaviors: [burrows, hisses]
+activityTimes: [day, night]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    The eyes look straight up from the top of the flattened head, a feature shared by no other adder in the region. The
+    body is pale buff, greyish yellow or orange-brown to suit the dunes, finely stippled and dotted with rows of faint
+    light and dark spots. The underside is whitish, and in some the tail ends in a black tip. There are no horns.
+    Newborns are coloured like adults. The small, keeled scales form 23–31 rows.
+  habitat: >-
+    Restricted to the wind-blown sand of the Namib, from the Kunene River and the Skeleton Coast south past Walvis Bay
+    and Sossusvlei to beyond Lüderitz. It is often near grass tufts at the foot of a dune.
+  behaviour: >-
+    It crosses loose slopes by throwing its body sideways in loops, leaving a ladder of separate, slanting tracks. To
+    hide, it rocks itself straight down until just the eyes and perhaps the tail tip remain above the surface, where a
+    bare foot or hand can easily land on it. It moves by day or night as the temperature allows, and drinks fog that
+    condenses on its skin.
+  diet: >-
+    Shovel-snouted lizards and barking geckos supply both food and much of its water. The buried snake wriggles its tail
+    like a grub to lure them.
+  reproduction: >-
+    Gives birth in late summer or autumn to between 2 and 10 young, which are only 8–13 cm long.
+  venom: >-
+    Reported bites have generally been mild, with soreness and swelling close to the fang marks. None of the available
+    types of antivenom is known to cover it. Reactions differ from person to person and the desert is remote, so head
+    for a hospital instead of waiting to see what develops.
+range:
+  - [[11.3, -16.8], [12.3, -16.8], [12.6, -18.0], [13.4, -19.1], [14.1, -20.3], [14.4, -21.4], [15.2, -22.4],
+     [15.7, -23.6], [16.0, -24.8], [16.1, -26.2], [16.4, -27.4], [16.7, -28.3], [16.1, -28.8], [15.2, -28.0],
+     [14.6, -26.6], [14.0, -24.2], [13.9, -22.5], [12.4, -19.8], [11.3, -18.2]]

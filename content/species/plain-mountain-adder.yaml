@@ -1,0 +1,51 @@
+commonName: Plain Mountain Adder
+altNames: []
+scientificName: Bitis inornata
+synonyms: [Bitis cornuta inornata]
+family: Viperidae
+taxonKey: '73701'
+inReducedEdition: false
+dangerLevel: dangerous
+venomType: cytotoxic
+dangerSummary: >-
+  The effects of this small adder's bite are unknown, though local pain and swelling are probable; it needs a hospital.
+keyFeatures:
+  - Small, plump, drab brown adder
+  - Markings faint or absent
+  - Raised brows but no obvious horns
+lengthMinCm: 12
+lengthAvgCm: 28
+lengthMaxCm: 35
+headShapes: [distinct_triangular, blunt_rounded]
+scaleTypes: [keeled, rough]
+habitats: [grassland, rocky]
+colors: [brown, red_orange, yellow, grey, olive]
+patterns: [plain, blotched, speckled]
+behaviors: [hisses, inflates_neck]
+activityTimes: [day]
+encounterFrequency: rare
+sections:
+  identification: >-
+    As the name suggests, this is the least decorated of the dwarf adders. It is a dull yellowish, reddish or greyish
+    brown, and the darker blotches on the back are so washed out that it often looks unmarked. The scales above the eyes
+    make a slight ridge instead of proper horns. The short, fat body, rough skin and wide head still mark it as an
+    adder. The belly is pale with dusky smudges. The young resemble the adults, and their blotches may be a little
+    easier to see.
+  habitat: >-
+    Known only from the Sneeuberg and neighbouring heights around Graaff-Reinet, Nieu-Bethesda and Cradock in the
+    Eastern Cape. It lives well above the Karoo plains, in stony tussock grassland where snow falls in winter.
+  behaviour: >-
+    Even people who search for it seldom find one. It is abroad by day, especially in the early morning and late
+    afternoon, and otherwise keeps to grass clumps and the spaces beneath flat stones. It probably lies dormant through
+    the coldest months. Hissing is its usual warning before a strike.
+  diet: >-
+    Captives accept lizards and small rodents. In the mountains it is thought to depend on skinks and sand lizards.
+  reproduction: >-
+    The few litters on record held 5–8 young, born alive at about 12–15 cm.
+  venom: >-
+    Medical reports are lacking, so the venom can only be judged by that of related adders, which injures the tissue
+    around a bite. It is not known to be covered by an antivenom. Help is far away in these mountains: set out for a
+    hospital straight after a bite, however minor it seems.
+range:
+  - [[23.9, -31.6], [24.15, -31.3], [24.7, -31.35], [25.2, -31.65], [25.65, -32.0], [25.6, -32.4], [25.1, -32.5],
+     [24.5, -32.35], [24.0, -32.1]]

@@ -1,0 +1,59 @@
+commonName: Rinkhals
+altNames: [Ring-necked Spitting Cobra, Ringhals, Phemphetfwane]
+scientificName: Hemachatus haemachatus
+synonyms: [Hemachatus nyangensis, Hemachatus haemachates]
+family: Elapidae
+taxonKey: '30652'
+inReducedEdition: true
+dangerLevel: dangerous
+venomType: mixed
+dangerSummary: >-
+  Sprays venom that can damage the eyes, and its bite causes swelling and can affect breathing; both need urgent medical
+  care.
+keyFeatures:
+  - Rears with a broad hood, showing white bars on a dark throat
+  - Dull, keeled scales, unlike a true cobra's
+  - Plain black or brown, or banded with yellow or orange
+  - May lie upside down as if dead, and still bite
+lengthMinCm: 16
+lengthAvgCm: 100
+lengthMaxCm: 150
+headShapes: [slightly_distinct, indistinct, blunt_rounded, pointed_snout]
+scaleTypes: [keeled, rough]
+habitats: [grassland, wetland_aquatic, fynbos, urban, rocky, coastal, savanna]
+colors: [black, brown, grey, olive, yellow, cream, red_orange]
+patterns: [plain, banded, speckled, spotted, blotched]
+behaviors: [spreads_hood, inflates_neck, spits, hisses, plays_dead, swims]
+activityTimes: [day, night]
+encounterFrequency: common
+sections:
+  identification: >-
+    A stocky, cobra-like snake with one to three white or cream bars across a dark throat. On the Highveld it is mostly
+    plain or speckled grey, olive, brown or black. In the Cape and KwaZulu-Natal it is often banded in black and yellow,
+    orange or cream. Newborns have the throat bars and are frequently banded; those in Gauteng tend to be greyish with a
+    black head. Keeled scales, in 17–19 rows, give it a matt finish. The small, banded form from Zimbabwe was named
+    *Hemachatus nyangensis* in 2023. It has not been seen since the 1980s and may be extinct.
+  habitat: >-
+    Grassland, vlei margins and fynbos from the south-western Cape through the Eastern Cape, Lesotho, the Free State and
+    KwaZulu-Natal to Gauteng, Mpumalanga and western Eswatini, with the Zimbabwean outpost at Nyanga. It is common on
+    smallholdings around Johannesburg.
+  behaviour: >-
+    Mainly a daytime snake, it also hunts on hot nights. If it cannot escape it stands tall, hoods and throws itself
+    forward, flinging venom two or three metres. It may then twist onto its back with its mouth open. Never touch one
+    that looks dead.
+  diet: >-
+    Toads are preferred, but rodents, lizards, snakes, birds and eggs all feature.
+  reproduction: >-
+    It differs from true cobras in giving birth. There are usually 20–30 young, and up to 63, each 16–22 cm long, in
+    late summer.
+  venom: >-
+    Venom in the eyes burns fiercely and can injure the cornea, so it needs immediate first aid and a doctor. Bites are
+    uncommon and seldom fatal. They produce painful swelling and bruising, sometimes with dizziness and laboured
+    breathing, and always require a hospital. Polyvalent antivenom covers the Rinkhals, although this has not been
+    confirmed for the Nyanga form.
+range:
+  - [[18.2, -31.3], [19.6, -31.2], [21.5, -31.3], [24.0, -30.8], [25.1, -29.9], [24.7, -28.6], [24.7, -26.8],
+     [25.8, -25.5], [26.6, -24.3], [28.6, -23.3], [30.2, -23.1], [31.2, -24.2], [31.4, -25.7], [31.9, -26.7],
+     [32.1, -27.9], [32.0, -29.2], [31.4, -30.3], [30.0, -31.9], [28.1, -33.5], [25.9, -34.5], [22.5, -34.6],
+     [20.0, -35.3], [18.0, -34.7], [17.6, -33.2], [18.1, -32.3]]
+  - [[32.3, -17.9], [32.8, -17.45], [33.35, -17.7], [33.4, -18.4], [33.2, -19.0], [32.7, -19.1], [32.3, -18.6]]

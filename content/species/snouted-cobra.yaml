@@ -1,0 +1,55 @@
+commonName: Snouted Cobra
+altNames: [Banded Cobra, Egyptian Cobra, Wipneuskobra, Bosveldkapel, Phemphetfwane]
+scientificName: Naja annulifera
+synonyms: [Naja haje annulifera, Naja haje]
+family: Elapidae
+taxonKey: '106446'
+inReducedEdition: true
+dangerLevel: dangerous
+venomType: mixed
+dangerSummary: >-
+  Injects a large dose that causes swelling and can paralyse breathing; a bite can kill without emergency hospital care.
+keyFeatures:
+  - Big, thickset cobra with a very broad hood
+  - Yellow-brown to blue-black, or with wide yellow bands
+  - Yellowish, mottled belly and a dark throat band
+lengthMinCm: 22
+lengthAvgCm: 150
+lengthMaxCm: 250
+headShapes: [slightly_distinct, indistinct, pointed_snout, blunt_rounded]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [savanna, grassland, rocky, urban, coastal]
+colors: [brown, grey, black, yellow, olive, cream, red_orange]
+patterns: [plain, banded, speckled, blotched]
+behaviors: [spreads_hood, inflates_neck, hisses, plays_dead, climbs, swims]
+activityTimes: [day, night]
+encounterFrequency: common
+sections:
+  identification: >-
+    A powerfully built cobra with a large head and a slightly projecting snout. Most are yellowish grey, brown or
+    blue-black, over a yellow belly blotched with darker colour. The banded form, more often male, is blackish with
+    about 7–11 yellow or cream bands, each roughly half as wide as the dark gaps. These bands develop only as the snake
+    grows. Juveniles are dull yellow or olive with a conspicuous dark bar on the throat. The scales are smooth and
+    usually in 19 rows. Older books call it the Egyptian Cobra, now regarded as a separate species from farther north.
+  habitat: >-
+    Bushveld and Lowveld from northern KwaZulu-Natal and Eswatini to Mpumalanga, northern Gauteng, North West and
+    Limpopo, and on into eastern Botswana, Zimbabwe and Mozambique. It is often found on farms and plots.
+  behaviour: >-
+    One may occupy the same termite mound for years, basking at the opening each morning and going out to hunt at dusk.
+    It will climb when searching for food. Cornered, it raises half a metre or more of its body, hoods impressively and
+    hisses, but it makes off when given room. It sometimes shams death. This cobra is not a spitter.
+  diet: >-
+    Toads, rats, birds and their eggs, lizards and snakes, with Puff Adders a regular item. It is a notorious raider of
+    poultry runs.
+  reproduction: >-
+    Early in summer the female deposits 8–33 eggs in a hole. The young are 22–34 cm when they leave the shell.
+  venom: >-
+    Burning pain and swelling, sometimes with blisters, usually come first. Nerve effects can follow, weakening the
+    eyelids, the throat and finally the muscles of breathing. People are often bitten on the lower leg at night. This is
+    one of the species covered by polyvalent antivenom, which has to be given in a hospital, so travel there
+    immediately.
+range:
+  - [[25.3, -17.6], [27.0, -17.1], [28.6, -15.6], [30.5, -15.1], [33.6, -15.7], [35.6, -17.0], [37.0, -18.7],
+     [35.5, -20.1], [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.3, -30.0], [30.6, -29.9],
+     [30.1, -29.1], [30.1, -27.7], [30.9, -26.8], [30.2, -26.35], [28.2, -26.4], [26.3, -26.6], [24.6, -26.4],
+     [24.0, -25.2], [24.1, -23.6], [24.6, -21.7], [25.0, -19.8]]

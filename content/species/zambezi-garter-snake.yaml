@@ -1,0 +1,55 @@
+commonName: Zambezi Garter Snake
+altNames: [Boulenger's Garter Snake, Zambesi-kousbandslang]
+scientificName: Elapsoidea boulengeri
+synonyms: [Elapsoidea semiannulata boulengeri]
+family: Elapidae
+taxonKey: null
+inReducedEdition: false
+dangerLevel: dangerous
+venomType: mixed
+dangerSummary: >-
+  A small cobra relative that seldom bites; pain and swelling are reported, and its poorly known venom calls for a
+  hospital.
+keyFeatures:
+  - Young are black with narrow white or yellow bands
+  - Adults are glossy black or dark brown, almost unmarked
+  - Short, rounded head, no neck and a very short tail
+lengthMinCm: 15
+lengthAvgCm: 50
+lengthMaxCm: 77
+headShapes: [indistinct, blunt_rounded, slightly_distinct]
+scaleTypes: [smooth, glossy_overlapping]
+habitats: [savanna, grassland, wetland_aquatic, coastal]
+colors: [black, grey, brown, cream, yellow]
+patterns: [banded, plain]
+behaviors: [burrows, inflates_neck]
+activityTimes: [night]
+encounterFrequency: uncommon
+sections:
+  identification: >-
+    This snake changes completely as it grows. A juvenile has a whitish head and a black or chocolate body crossed by
+    white or pale yellow bands, much narrower than the dark spaces between them. Each band then darkens from the middle,
+    leaving a pair of fine white lines, and these may vanish too. Old adults are plain blackish, with a grey or brown
+    belly and a pale throat. The snout is rounded, and the shiny scales are in 13 rows. Dark adults are easily confused
+    with stiletto, wolf and purple-glossed snakes.
+  habitat: >-
+    Moist savanna and river floodplains, from northern KwaZulu-Natal and Eswatini through the Lowveld and Limpopo to
+    Mozambique, Zimbabwe, northern and eastern Botswana and Namibia's Zambezi Region.
+  behaviour: >-
+    It lives in the soil or under logs and stones, and is usually noticed crawling slowly across a road on a rainy
+    night. Heavy downpours occasionally bring it up by day. It has no hood. When touched it may flatten and swell its
+    body and jerk from side to side, and it can bite.
+  diet: >-
+    Other small snakes and skinks are the chief prey, along with some frogs.
+  reproduction: >-
+    Summer clutches normally contain 4–10 eggs. The banded hatchlings are 15–17 cm long.
+  venom: >-
+    African garter snakes have fixed front fangs and are unrelated to the harmless American snakes of the same name. The
+    few bites recorded for this one caused pain, swelling and, in some cases, a blocked nose, and passed without lasting
+    harm. Effects on the nerves remain possible. With no antivenom known to cover it, the right course is observation in
+    hospital.
+range:
+  - [[22.9, -17.4], [25.0, -17.1], [27.0, -16.8], [28.6, -15.3], [31.0, -15.0], [33.8, -15.4], [35.6, -17.0],
+     [37.0, -18.7], [35.5, -20.1], [35.1, -20.9], [33.9, -21.5], [32.8, -22.3], [32.7, -23.8], [33.5, -25.2],
+     [33.3, -26.8], [33.0, -28.4], [32.0, -29.1], [31.3, -28.2], [30.5, -27.1], [30.0, -25.8], [28.8, -24.9],
+     [27.3, -25.55], [25.1, -25.5], [25.3, -24.3], [26.4, -23.2], [26.3, -22.3], [23.7, -22.0], [22.9, -20.6]]
