@@ -27,8 +27,11 @@ sections:
   identification: >-
     Sturdier than the other harmless green snakes, it is emerald to olive green with a lighter green underside. Many
     scales hide a bluish-white spot, which flashes against the black skin when the body stretches, and there may be a
-    few dark marks on the neck. The young are coloured alike. Its smooth scales, in 15 rows, rule out a Boomslang, while
-    a Green Mamba has a longer head with relatively smaller eyes.
+    few dark marks on the neck. The young are coloured alike. The scales are smooth, in 15 rows.
+
+
+    A Boomslang has keeled scales, and a Green Mamba a longer head with relatively smaller eyes, but neither difference
+    is dependable on a snake half hidden in leaves.
   habitat: >-
     Reeds and overhanging trees along rivers and lakes in northern Namibia, the Okavango, Zimbabwe and Mozambique, south
     to the Zululand coast. An outlying population lives in central Namibia.

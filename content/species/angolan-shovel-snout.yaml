@@ -38,7 +38,9 @@ sections:
     to show itself on a rainy summer night.
   diet: It swallows the soft-shelled eggs of lizards and other reptiles, and apparently nothing else.
   reproduction: The female probably lays three to six eggs, as other shovel-snouts do.
-  venom: It has no venom apparatus, and the spike on its tail is not a sting.
+  venom: >-
+    It has no venom apparatus, and the spike on its tail is not a sting. Stiletto snakes burrow in the same sands and
+    have a spiked tail too. They are dangerous, so the snake is best left lying.
 range:
   - [[11.9, -16.8], [12.6, -18.0], [14.5, -19.2], [16.0, -20.0], [18.4, -19.9], [19.8, -19.3], [22.0, -19.9], [25.5, -19.9],
     [27.8, -19.9], [27.9, -18.6], [27.0, -17.4], [24.0, -17.0], [19.0, -16.9]]

@@ -19,7 +19,7 @@ lengthMaxCm: 49
 headShapes: [indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping, granular]
 habitats: [grassland, savanna, rocky, coastal, urban]
-colors: [brown, olive, grey, pink, cream, black]
+colors: [brown, olive, grey, pink, cream, black, yellow]
 patterns: [plain]
 behaviors: [burrows]
 activityTimes: [day, night]
@@ -28,12 +28,14 @@ sections:
   identification: >-
     At first sight it is hard to tell head from tail on this stout, polished cylinder of a snake. It is plain
     olive-brown to dark brown, fading to a paler, often pinkish or yellowish belly. The young are lighter and more
-    flesh-coloured, and any individual may look milky before it sheds. The eyes are no more than dark dots beneath the
-    head shields, and the mouth is tucked under a projecting snout. Small scales of one size, in 30 or slightly more
-    rows, go right round the body, and the tail ends in a tiny spine.
+    flesh-coloured, and any individual may look milky before it sheds.
 
 
-    Bibron's stiletto snake is also shiny and dark, with no neck and a spiked tail. It is slimmer and has broad belly
+    The eyes are no more than dark dots beneath the head shields, and the mouth is tucked under a projecting snout.
+    Small scales of one size, in 30 or slightly more rows, go right round the body, and the tail ends in a tiny spine.
+
+
+    Bibron's Stiletto Snake is also shiny and dark, with no neck and a spiked tail. It is slimmer and has broad belly
     scales, but never turn a snake over to look.
   habitat: >-
     Typical of highveld and coastal grassland, from the Eastern Cape through KwaZulu-Natal and Eswatini to Gauteng,

@@ -20,7 +20,7 @@ lengthMaxCm: 65
 headShapes: [slightly_distinct, blunt_rounded]
 scaleTypes: [keeled, rough]
 habitats: [savanna, forest, coastal]
-colors: [black, brown, grey, pink]
+colors: [black, brown, grey, pink, olive, cream]
 patterns: [plain]
 behaviors: [burrows]
 activityTimes: [night]

@@ -8,7 +8,8 @@ inReducedEdition: false
 dangerLevel: harmless
 venomType: none
 dangerSummary: >-
-  This tiny Cape snake has no venom and cannot bite a person.
+  Too tiny to bite and without venom, but in the east of its range a young Natal Black Snake is also small, shiny and
+  black.
 keyFeatures:
   - Looks like a shiny black worm, but dry and quick
   - No thicker than a matchstick
@@ -23,13 +24,13 @@ colors: [black, brown, grey]
 patterns: [plain]
 behaviors: [burrows]
 activityTimes: [day, night]
-encounterFrequency: common
+encounterFrequency: uncommon
 sections:
   identification: >-
-    A gleaming black or dark brown "worm" that moves in rapid side-to-side curves in a southern Cape garden is likely to
-    be this snake. Unlike a real worm it is dry, does not stretch, and has a flickering tongue. The scales, in 14 rows,
-    may show faint pale margins, and the young are as dark as the adults. Cape Town gardens also hold the introduced
-    flowerpot snake, a similar and equally harmless species.
+    It looks like a gleaming black or dark brown worm, but travels in rapid side-to-side curves. Unlike a real worm it
+    is dry, does not stretch, and has a flickering tongue. The scales, in 14 rows, may show faint pale margins, and the
+    young are as dark as the adults. Cape Town gardens also hold the introduced flowerpot snake, a similar and equally
+    harmless species.
   habitat: >-
     Fynbos, thicket and grassland in a belt across the south of the country, from the south-western Cape to the Eastern
     Cape.
@@ -40,8 +41,8 @@ sections:
   reproduction: >-
     Lays eggs, about which little has been published.
   venom: >-
-    It possesses no venom. Do not carry that confidence north or east, where a small shiny black snake can be a young
-    stiletto snake or Natal black snake, both of them dangerous.
+    It possesses no venom. The dangerous Natal Black Snake overlaps with it around East London and the Amathole
+    Mountains, and stiletto snakes live further north, so a small black snake should not be picked up anywhere.
 range:
   - [[17.9, -33.0], [19.3, -33.0], [20.3, -33.4], [21.3, -33.0], [23.7, -32.7], [26.0, -32.3], [26.8, -31.6],
      [28.3, -31.6], [29.1, -32.4], [27.3, -34.0], [25.7, -34.5], [22.2, -34.7], [20.0, -35.2], [18.1, -34.6]]

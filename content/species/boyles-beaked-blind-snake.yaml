@@ -29,7 +29,7 @@ sections:
   identification: >-
     This small Kalahari species has olive-brown upper scales, each outlined in a lighter shade, and pale yellow flanks
     and underparts. The snout ends in a level cutting edge, and the eyes are specks under the skin. It is very like a
-    half-grown Delalande's beaked blind snake, and scale counts are needed to be certain. What the hatchlings look like
+    half-grown Delalande's Beaked Blind Snake, and scale counts are needed to be certain. What the hatchlings look like
     is not well recorded.
   habitat: >-
     Dry sandveld from central Namibia eastwards into western Botswana, and south towards the South African border.
@@ -41,7 +41,7 @@ sections:
   reproduction: >-
     No clutch has been documented, but related species lay eggs.
   venom: >-
-    It is incapable of a venomous bite. The beaked stiletto snake has a similar snout and overlaps with it in Namibia,
+    It is incapable of a venomous bite. The Beaked Stiletto Snake has a similar snout and overlaps with it in Namibia,
     so look without touching.
 range:
   - [[16.2, -19.6], [17.3, -19.6], [18.5, -20.2], [20.4, -20.7], [22.8, -21.1], [23.0, -22.8], [23.4, -24.0],

@@ -27,11 +27,13 @@ activityTimes: [night]
 encounterFrequency: common
 sections:
   identification: >-
-    Look at the head: one pale line runs from the snout over the top of the eye, and a second from the eye to the corner
-    of the mouth. The upper line may carry on along the front of the body. The back is tan, rusty, olive-brown or
-    chocolate, darkening to nearly black in some old snakes, and the belly gleams like mother-of-pearl. Hatchlings often
-    have faint spots or chain-like marks on the forebody. The pupil is vertical and the scales are small and smooth.
-    Females grow much larger than males, with the biggest found in KwaZulu-Natal.
+    The head is the best clue: one pale line runs from the snout over the top of the eye, and a second from the eye to
+    the corner of the mouth. The upper line may carry on along the front of the body. The back is tan, rusty,
+    olive-brown or chocolate, darkening to nearly black in some old snakes, and the belly gleams like mother-of-pearl.
+
+
+    Hatchlings often have faint spots or chain-like marks on the forebody. The pupil is vertical and the scales are
+    small and smooth. Females grow much larger than males, with the biggest found in KwaZulu-Natal.
 
 
     Older books call this snake *Lamprophis fuliginosus* or *Boaedon fuliginosus*, a species name now used further north
@@ -52,7 +54,8 @@ sections:
     the young are 19–26 cm long.
   venom: >-
     This useful mouser has no venom. Young cobras can be brown too, and a very dark house snake can be confused with a
-    stiletto snake. Neither has the pale head lines; if you cannot see them clearly, keep your distance.
+    stiletto snake. Neither has the pale head lines, but do not move closer to look for them. A bite from a brown snake
+    that nobody has identified needs a hospital.
 range:
   - [[11.8, -16.8], [18.5, -17.0], [21.0, -17.5], [24.5, -17.1], [26.8, -17.5], [28.4, -16.0], [30.2, -15.2],
      [33.4, -15.2], [35.5, -17.0], [36.8, -18.8], [35.4, -20.4], [36.0, -22.0], [35.8, -24.7], [33.4, -26.0],

@@ -30,22 +30,27 @@ sections:
     than the Brown House Snake, usually light tan, orange-brown or pinkish above and white below. Two yellowish lines
     cross each side of the head, one through the top of the eye and one running back to the jaw. They are crisp in the
     young and can fade in adults. The scales are smooth, with a soft sheen.
+
+
+    Most adults are only 20–40 cm long. The tiger snakes of the same dry country also have bulging eyes and a sandy or
+    orange colour, but they usually carry dark blotches down the back and lack the head lines.
   habitat: >-
-    Dry scrub, stony flats and koppies from the northern parts of the Western Cape through Namaqualand and Bushmanland
-    into Namibia. It was long treated as a desert form of the Brown House Snake, and the boundary between the two is
-    still being worked out.
+    Dry scrub, stony flats and koppies from the Karoo of the Western Cape through Namaqualand and Bushmanland into
+    Namibia. It was long treated as a desert form of the Brown House Snake, and the boundary between the two is still
+    being worked out.
   behaviour: >-
     Unhurried and strictly a night hunter, it escapes the heat under stones or in cracks. Most are seen on roads on warm
-    evenings, or around farm buildings.
+    evenings, or around farm buildings. Its pupils, narrow slits by day, open wide in the dark. It can clamber over rock
+    and rough walls to reach the places where lizards sleep.
   diet: >-
     Geckos and other lizards make up most meals, with the odd small rodent. It holds them in tight coils before
     swallowing.
   reproduction: >-
     Clutches of around ten eggs are reported, but its breeding in the wild has had little study.
   venom: >-
-    It lacks both fangs and venom. A young Cape Cobra can be a similar sandy colour, so leave any snake you are unsure
-    of alone.
+    It lacks both fangs and venom. A young Cape Cobra can be a similar sandy colour, and is dangerous from the day it
+    hatches. Leave any snake you are unsure of alone, and take a bite from one to hospital.
 range:
   - [[12.4, -17.0], [14.2, -17.1], [15.6, -19.2], [17.4, -20.6], [18.4, -23.0], [19.6, -25.6], [21.2, -27.6],
-     [22.2, -29.4], [21.8, -31.2], [20.4, -32.4], [19.0, -32.2], [17.7, -31.7], [16.3, -29.2], [15.3, -28.0],
-     [14.8, -26.5], [15.2, -24.5], [14.4, -22.5], [13.2, -20.0]]
+     [22.4, -29.4], [23.0, -31.2], [23.0, -32.6], [21.8, -33.1], [19.9, -33.0], [19.0, -32.2], [17.7, -31.7],
+     [16.3, -29.2], [15.3, -28.0], [14.8, -26.5], [15.2, -24.5], [14.4, -22.5], [13.2, -20.0]]

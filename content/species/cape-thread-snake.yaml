@@ -23,19 +23,19 @@ colors: [black, brown, grey]
 patterns: [plain]
 behaviors: [burrows]
 activityTimes: [day, night]
-encounterFrequency: common
+encounterFrequency: uncommon
 sections:
   identification: >-
     Hardly thicker than a matchstick, it is black or very dark brown from hatching onwards, and takes on a silvery cast
     when its skin dries. Both ends are blunt, and the eyes are all but invisible. Fourteen rows of identical scales
-    encircle the body. It was long treated as a race of Peters' thread snake, and the boundary between them is still
+    encircle the body. It was long treated as a race of Peters' Thread Snake, and the boundary between them is still
     unsettled, so the map is only a rough guide.
   habitat: >-
     Despite the name, this is a snake of the eastern grasslands, from the Eastern Cape through KwaZulu-Natal, Lesotho
     and Eswatini to the Highveld and the northern escarpment.
   behaviour: >-
-    Lift a stone in damp veld and one may be lying beneath it, only to whip about and vanish among the grass roots. Wet
-    weather brings it into the open.
+    It lies beneath stones in damp veld and, if uncovered, whips about and vanishes among the grass roots. Wet weather
+    brings it into the open.
   diet: >-
     Chiefly termites, with other very small soil insects.
   reproduction: >-

@@ -28,9 +28,11 @@ sections:
   identification: >-
     A small snake with a noticeably flattened head, a broad snout and little eyes with vertical pupils. The back is
     black, purplish brown, grey or light brown. Usually each scale has a white tip, so that the snake seems dusted with
-    frost, but some individuals are quite plain. Fine pale squiggles may cover the head. The belly is white, either
-    clean or speckled and blotched with dark grey. Young snakes have the same range of colours as adults, and females
-    outgrow males. The scales are smooth, in 17 rows at midbody, and the tail is short.
+    frost, but some individuals are quite plain. Fine pale squiggles may cover the head.
+
+
+    The belly is white, either clean or speckled and blotched with dark grey. Young snakes have the same range of
+    colours as adults, and females outgrow males. The scales are smooth, in 17 rows at midbody, and the tail is short.
   habitat: >-
     The most widespread of the wolf snakes, found in savanna, grassland, coastal bush and gardens over the eastern half
     of South Africa, Eswatini, Mozambique and Zimbabwe, and in parts of Botswana and Namibia. There are a few records
@@ -53,6 +55,6 @@ range:
   - [[15.3, -17.0], [18.5, -17.0], [21.0, -17.5], [24.5, -17.1], [26.8, -17.5], [28.4, -16.0], [30.2, -15.2],
      [33.4, -15.2], [35.5, -17.0], [36.8, -18.8], [35.4, -20.4], [35.9, -22.2], [34.7, -25.2], [33.4, -26.0],
      [32.9, -28.6], [30.4, -31.5], [28.2, -33.4], [25.4, -34.4], [24.2, -32.0], [22.8, -29.8], [20.9, -28.9],
-     [19.9, -24.9], [24.8, -23.9], [26.9, -20.8], [26.0, -19.2], [23.0, -19.4], [20.6, -20.8], [18.9, -23.2],
+     [19.9, -24.9], [24.8, -23.9], [26.9, -20.8], [26.0, -19.2], [23.4, -20.1], [20.6, -20.8], [18.9, -23.2],
      [17.7, -24.2], [17.7, -26.2], [16.8, -25.9], [16.1, -24.0], [14.8, -23.0], [14.2, -19.6]]
   - [[19.3, -34.1], [22.2, -33.6], [23.4, -33.6], [23.4, -34.4], [20.0, -35.2]]

@@ -20,7 +20,7 @@ lengthMaxCm: 175
 headShapes: [slightly_distinct, distinct_triangular, blunt_rounded]
 scaleTypes: [keeled, rough, granular]
 habitats: [savanna, forest, coastal, urban]
-colors: [grey, brown, olive, pink, cream, black]
+colors: [grey, brown, olive, pink, cream, black, yellow]
 patterns: [striped, plain, speckled]
 behaviors: [climbs]
 activityTimes: [night]

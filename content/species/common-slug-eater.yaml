@@ -7,7 +7,8 @@ taxonKey: '30326'
 inReducedEdition: true
 dangerLevel: harmless
 venomType: none
-dangerSummary: A slow, inoffensive snail hunter with no venom. Its only defence is a bad smell.
+dangerSummary: >-
+  A slow snail hunter with no venom, which curls up instead of biting. Dark ones can be mistaken for a stiletto snake.
 keyFeatures:
   - Small and stout, with a tiny head and no obvious neck
   - Red-brown back with grey or paler flanks
@@ -19,7 +20,7 @@ lengthMaxCm: 45
 headShapes: [indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [grassland, fynbos, forest, savanna, coastal, urban, wetland_aquatic]
-colors: [brown, red_orange, grey, olive, cream, black]
+colors: [brown, red_orange, grey, olive, cream, black, yellow]
 patterns: [plain, striped, speckled]
 behaviors: []
 activityTimes: [day, night]
@@ -33,8 +34,8 @@ sections:
     dangerous to touch.
 
 
-    The population of the Zimbabwean highlands, *Duberria rhodesiana*, is now often ranked as a species. It is generally
-    a duller olive or dark brown, and is included here.
+    The population of the Zimbabwean highlands, *Duberria rhodesiana*, was long regarded as a race and is now often
+    ranked as a species. It is included here.
   habitat: >-
     It needs moisture and ground cover, and lives in grassland, fynbos and forest edges from the Cape Peninsula along
     the south and east of South Africa to the highveld, Eswatini and Limpopo, and on into eastern Zimbabwe and adjoining
@@ -50,7 +51,8 @@ sections:
     Litters of 6–22 are born in late summer. Each baby is just 8–11 cm long, but together they can make up a large share
     of the mother's weight.
   venom: >-
-    It is entirely without venom and is no threat to children or pets.
+    The slug-eater is entirely without venom. Children should still learn to leave it alone, since a small brown snake
+    under a flowerpot may be a young adder or a stiletto snake.
 range:
   - [[17.6, -32.5], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [32.9, -28.5], [32.3, -26.9],
     [32.0, -25.4], [32.6, -24.0], [32.8, -22.6], [33.8, -21.2], [34.2, -18.2], [33.4, -16.7], [30.8, -16.7], [30.1, -17.8],

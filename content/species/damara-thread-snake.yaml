@@ -28,7 +28,7 @@ sections:
   identification: >-
     This Namibian species is two-toned, grey-brown on top and lighter below, with pale scale margins that draw a faint
     mesh over the back. It can grow fairly long for a thread snake while staying as thin as twine, with 14 scale rows.
-    Only the arrangement of the shields on the lip and crown reliably distinguishes it from the western thread snake.
+    Only the arrangement of the shields on the lip and crown reliably distinguishes it from the Western Thread Snake.
     Nothing distinctive is known about the juveniles.
   habitat: >-
     Arid savanna and the rocky desert margin of north-western Namibia, from Damaraland through the Kaokoveld into

@@ -33,6 +33,7 @@ sections:
 
 
     Stiletto snakes are normally darker and lack the chequering, but wet soil and torchlight can hide the difference.
+    Bibron's Blind Snake, which it meets in the east, is stouter and browner, with a blunter snout.
   habitat: >-
     The blind snake most people in the Cape and the central interior will meet. It lives in fynbos, Karoo scrub,
     grassland and savanna from Cape Town north to Zimbabwe and eastern Botswana, with scattered records in Namibia, and
@@ -40,7 +41,8 @@ sections:
   behaviour: >-
     By day it lies under a partly buried stone or inside a termite mound, and withdraws down its tunnel when the light
     falls on it. Rainy nights bring it to the surface. Gardeners dig it up from time to time, and it will bury itself
-    again if left on loose soil.
+    again if left on loose soil. The beak serves as a digging blade, while the tail spine anchors the body as it pushes
+    forward.
   diet: >-
     Eats termites and the helpless brood of ants, finding their nests by scent.
   reproduction: >-

@@ -19,7 +19,7 @@ headShapes: [indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping, granular]
 habitats: [savanna, grassland, rocky]
 colors: [black, grey, brown]
-patterns: [plain]
+patterns: [plain, speckled]
 behaviors: [burrows]
 activityTimes: [day, night]
 encounterFrequency: uncommon

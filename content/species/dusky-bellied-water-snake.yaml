@@ -20,7 +20,7 @@ lengthMaxCm: 120
 headShapes: [indistinct, slightly_distinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [wetland_aquatic, forest, grassland, coastal]
-colors: [black, olive, brown, grey, yellow, cream]
+colors: [black, olive, brown, grey, yellow, cream, red_orange]
 patterns: [plain, striped]
 behaviors: [swims]
 activityTimes: [day, night]

@@ -1,5 +1,5 @@
 commonName: Dwarf Wolf Snake
-altNames: [Mozambique Wolf Snake]
+altNames: []
 scientificName: Lycophidion nanum
 synonyms: [Cryptolycus nanus]
 family: Lamprophiidae

@@ -7,7 +7,8 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: Unable to injure a person, although its V marks and threat display recall a night adder.
+dangerSummary: >-
+  Has no venom and almost no teeth, but its V marks and threat display are easily confused with those of a night adder.
 keyFeatures:
   - Slim, pinkish or red-brown body with rough scales
   - Several narrow V marks on the head and neck
@@ -37,7 +38,9 @@ sections:
     sizzling noise, made by scraping its coils together, backed up with open-mouthed feints.
   diet: It depends on the eggs of forest birds, draining each one and discarding the collapsed shell.
   reproduction: Between 6 and 28 eggs are laid. The young start life at a little over 20 cm.
-  venom: Non-venomous, with only minute teeth.
+  venom: >-
+    Non-venomous, with only minute teeth. Pain or swelling after a bite suggests a night adder, and calls for hospital
+    treatment.
 range:
   - [[32.7, -17.5], [32.2, -18.4], [32.2, -20.6], [33.1, -21.8], [33.9, -21.8], [33.8, -20.5], [33.5, -19.2], [33.5, -17.7]]
   - [[35.0, -21.5], [34.6, -23.3], [34.6, -24.5], [35.5, -24.8], [36.0, -23.8], [35.8, -21.5]]

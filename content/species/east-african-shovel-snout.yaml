@@ -18,7 +18,7 @@ lengthMaxCm: 35
 headShapes: [hooked_snout, indistinct, blunt_rounded, pointed_snout]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [savanna, forest, coastal, urban]
-colors: [black, grey, brown, cream]
+colors: [black, grey, brown, cream, yellow]
 patterns: [plain, speckled, spotted]
 behaviors: [burrows, plays_dead]
 activityTimes: [night]

@@ -50,8 +50,8 @@ sections:
     A typical clutch is 4–6 eggs, and a large female may manage 14. They are laid in a humid hiding place in early
     summer, and the young are about 15 cm on hatching.
   venom: >-
-    The bite is harmless, leaving a few pinpricks. Mistaking a mamba for it could be fatal, so do not wait for symptoms
-    before going to hospital if the snake's identity is uncertain.
+    This species has no venom, and its teeth leave only a few pinpricks. Mistaking a mamba for it could be fatal, so do
+    not wait for symptoms before going to hospital if the snake's identity is uncertain.
 range:
   - [[34.2, -18.5], [33.5, -19.8], [32.8, -20.8], [31.4, -21.6], [30.8, -22.6], [30.9, -24.2], [30.9, -25.6], [31.1, -27.2],
     [31.0, -28.6], [30.4, -29.7], [29.9, -30.9], [30.5, -31.4], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7],

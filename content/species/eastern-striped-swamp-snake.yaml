@@ -19,7 +19,7 @@ headShapes: [indistinct, slightly_distinct, pointed_snout]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [wetland_aquatic, savanna]
 colors: [olive, brown, black, yellow, red_orange, cream]
-patterns: [striped]
+patterns: [striped, plain]
 behaviors: [swims]
 activityTimes: [day, night]
 encounterFrequency: rare

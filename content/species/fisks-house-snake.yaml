@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: harmless
 venomType: none
 dangerSummary: >-
-  Despite its warning colours and fierce little display, it has no venom.
+  It has no venom, but its bold pattern and hissing display are shared by dangerous snakes of the Karoo.
 keyFeatures:
   - Lemon-yellow body with bold dark brown spots
   - Spots in a single or alternating double row
@@ -42,7 +42,7 @@ sections:
     Almost unknown: clutches of three and eight eggs have been recorded.
   venom: >-
     The display is all bluff, for it has no venom. Boldly marked Karoo snakes also include the dangerous Coral Shield
-    Cobra and dwarf adders, so admire it from a few paces away.
+    Cobra and dwarf adders, so keep well back from any that hisses.
 range:
   - [[17.0, -28.6], [18.2, -28.7], [18.7, -29.4], [18.4, -30.2], [19.1, -31.3], [18.4, -31.6], [17.8, -30.3],
      [17.1, -29.4]]

@@ -28,7 +28,7 @@ sections:
     A short, smooth snake, deep olive, chestnut or black above. A darker strip may run down the back between two lines
     of white pinpricks, and there is often a yellowish collar, clearest in juveniles. The belly is yellow to orange with
     grey margins. It has fewer scale rows than the Olive Marsh Snake and prefers shadier places. Take care with any
-    small blackish snake in leaf litter, as the venomous stiletto snake lives there too.
+    small blackish snake in leaf litter, as the dangerous stiletto snake lives there too.
   habitat: >-
     The damp edges of mountain and lowland evergreen forest in eastern Zimbabwe and central Mozambique, and separately
     on the coastal plain from around Maputo to St Lucia.
@@ -37,7 +37,9 @@ sections:
     letting it escape while an attacker is left holding the tip.
   diet: Forest frogs and small fish. It has also been known to eat fishing spiders.
   reproduction: The female produces five to seven eggs; little else is known about its breeding.
-  venom: With neither venom nor fangs, it poses no risk to people or pets.
+  venom: >-
+    The species has neither venom nor fangs. If a small dark snake gives a painful bite, it was something else: go to
+    hospital.
 range:
   - [[33.8, -16.4], [32.6, -17.6], [32.4, -19.3], [32.1, -20.4], [32.4, -21.4], [33.8, -21.4], [35.2, -20.4], [36.7, -18.9],
     [35.6, -17.2]]

@@ -40,7 +40,7 @@ sections:
   reproduction: >-
     The single clutch on record consisted of three eggs.
   venom: >-
-    It is wholly non-venomous. Stiletto snakes and Natal black snakes inhabit these forests too, and both start life as
+    It is wholly non-venomous. Stiletto snakes and Natal Black Snakes inhabit these forests too, and both start life as
     small, glossy, black hatchlings, so avoid sifting leaves with bare hands.
 range:
   - [[32.2, -27.0], [33.1, -27.0], [32.8, -28.4], [31.7, -29.7], [30.7, -31.1], [29.6, -32.1], [29.0, -31.7],

@@ -7,7 +7,8 @@ taxonKey: '29084'
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: A gentle snake without venom, though a young Green Mamba or a green Boomslang can look much the same.
+dangerSummary: >-
+  Has no venom, but a young Green Mamba or a green Boomslang can look much the same.
 keyFeatures:
   - Small, slim and emerald green, with a white or yellow belly
   - Rounded snout and large, dark eyes
@@ -36,8 +37,8 @@ sections:
     flat-sided head and a pale green belly. A green Boomslang has rough scales.
   habitat: >-
     Reed beds, vleis, farm dams and stream banks in the better-watered east, from the Eastern Cape through
-    KwaZulu-Natal, Eswatini and the northern provinces to Zimbabwe and Mozambique. Garden ponds and swimming pools
-    attract it.
+    KwaZulu-Natal, Eswatini and the northern provinces to Zimbabwe and Mozambique, and up the Zambezi to the Chobe area.
+    Garden ponds and swimming pools attract it.
   behaviour: >-
     This lively daytime hunter is an excellent swimmer, crossing open water with its head up and diving when chased. It
     also threads its way through sedges and low shrubs, where it sleeps at night and is almost invisible among the

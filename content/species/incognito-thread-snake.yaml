@@ -22,7 +22,7 @@ colors: [black, grey, brown]
 patterns: [plain]
 behaviors: [burrows]
 activityTimes: [night, day]
-encounterFrequency: common
+encounterFrequency: uncommon
 sections:
   identification: >-
     It earned its name by going unrecognised for so long among the other black thread snakes, from which only details of
@@ -40,8 +40,8 @@ sections:
   reproduction: >-
     Three or four sausage-shaped eggs hatch into young only 5–7 cm long.
   venom: >-
-    This snake has no venom apparatus at all. If the animal in front of you is nearer the thickness of a pencil than a
-    strand of spaghetti, suspect a stiletto snake and step away.
+    This species has no venom apparatus at all. Thickness is a poor guide to what you have found, because a newly
+    hatched stiletto snake is slimmer than a pencil and already able to inject venom.
 range:
   - [[25.2, -17.8], [27.0, -17.3], [28.5, -15.4], [33.0, -15.1], [35.5, -16.8], [36.9, -18.7], [35.4, -20.2],
      [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.2], [31.6, -29.1], [30.1, -28.3], [28.3, -26.4],

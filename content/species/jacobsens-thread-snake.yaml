@@ -26,8 +26,8 @@ activityTimes: [day, night]
 encounterFrequency: uncommon
 sections:
   identification: >-
-    Until the end of the twentieth century this upland snake was counted as a northern population of the black thread
-    snake, and the two look the same in life. It is blackish-brown to black, unmarked and highly polished, with
+    Until the end of the twentieth century this upland snake was counted as a northern population of the Black Thread
+    Snake, and the two look the same in life. It is blackish-brown to black, unmarked and highly polished, with
     vestigial eyes and 14 scale rows. Juveniles differ only in size, so far as anyone knows. The name honours the South
     African herpetologist Niels Jacobsen.
   habitat: >-
@@ -41,7 +41,7 @@ sections:
     Its eggs and hatchlings have yet to be described.
   venom: >-
     Venom is absent, and the mouth is too small to take hold of skin. Where its grassland meets the bushveld, Bibron's
-    stiletto snake occurs too, and a painful bite there needs a hospital.
+    Stiletto Snake occurs too, and a painful bite there needs a hospital.
 range:
   - [[29.6, -24.0], [30.3, -24.0], [30.9, -24.7], [31.3, -25.4], [31.2, -25.9], [30.3, -26.4], [28.8, -26.4],
      [28.2, -25.8], [28.3, -25.2], [29.1, -24.7]]

@@ -11,14 +11,14 @@ dangerSummary: Not venomous, but it closely resembles a young Zebra Cobra, which
 keyFeatures:
   - Slender and grey, with dark crossbars that fade near the tail
   - Fairly large eyes with round pupils
-  - No hood and no black throat band
+  - Yellowish-orange snout and lips
 lengthMinCm: null
 lengthAvgCm: 40
 lengthMaxCm: 65
 headShapes: [slightly_distinct, indistinct]
 scaleTypes: [smooth]
 habitats: [rocky, savanna, arid_desert]
-colors: [grey, brown, black, cream, olive, yellow]
+colors: [grey, brown, black, cream, olive, yellow, red_orange]
 patterns: [banded, blotched, spotted]
 behaviors: []
 activityTimes: [day]
@@ -26,9 +26,13 @@ encounterFrequency: rare
 sections:
   identification: >-
     A thin, long-tailed snake, grey or grey-brown above and paler on the sides, with dark crossbars that weaken on the
-    hind body. Further dark marks lie between them on the flanks. The lips and belly are light, and the scales smooth.
-    So few have been examined that changes with age are unknown. It may be a mimic of the dangerous Zebra Cobra, whose
-    young are much the same size and live in the same veld.
+    hind body. Further dark marks lie between them on the flanks. The snout and lips are yellowish orange, with dark
+    marks on the upper lip, and the white belly has black spots along its edges. The scales are smooth, in 23 rows. So
+    few have been examined that changes with age are unknown.
+
+
+    It may be a mimic of the dangerous Zebra Cobra, whose young are much the same size and live in the same veld. A
+    cobra on the move shows no hood.
   habitat: >-
     Stony mopane scrub in the Kaokoveld of north-western Namibia, from the Kunene River near Ruacana southwards, and in
     neighbouring Angola.

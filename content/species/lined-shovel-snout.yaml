@@ -17,7 +17,7 @@ lengthAvgCm: 23
 lengthMaxCm: 35
 headShapes: [hooked_snout, indistinct, pointed_snout]
 scaleTypes: [smooth, glossy_overlapping]
-habitats: [savanna, rocky, forest, coastal]
+habitats: [savanna, rocky, forest, coastal, urban]
 colors: [brown, grey, yellow, cream, black]
 patterns: [striped, spotted, speckled, blotched]
 behaviors: [burrows]
@@ -37,7 +37,9 @@ sections:
     swimming pools or trenches. Its response to danger is to twist into a tight coil and spring loose.
   diet: It specialises in reptile eggs, but small lizards and invertebrates have been reported too.
   reproduction: No more than five eggs are laid at a time, and the young are 10–11 cm long.
-  venom: It is not venomous, and the hard point on its tail can only press against the skin.
+  venom: >-
+    It is not venomous, and the hard point on its tail can only press against the skin. A stiletto snake, which is
+    dangerous, has the same kind of tail and falls into the same pools, so never lift either out by hand.
 range:
   - [[29.6, -15.3], [27.4, -17.0], [25.2, -17.9], [25.2, -19.9], [26.7, -21.4], [28.6, -22.9], [30.3, -24.0], [31.2, -25.4],
     [31.8, -26.8], [32.0, -28.4], [32.7, -28.5], [33.2, -26.8], [32.9, -24.7], [32.2, -23.0], [33.3, -21.0], [33.4, -16.7],

@@ -13,7 +13,7 @@ keyFeatures:
   - Thick, muscular body with a small head and pointed snout
   - Adults plain black, brown, grey or yellowish
   - Young have dark zigzags and white-edged spots
-  - Never spreads a hood
+  - Has no hood, but a cobra at rest shows none either
 lengthMinCm: 20
 lengthAvgCm: 120
 lengthMaxCm: 213
@@ -35,7 +35,8 @@ sections:
 
     The young look like another species: tan or rusty, with a dark zigzag or row of blotches down the back and
     white-edged spots along the sides. This pattern fades with growth. Adults resemble the Cape Cobra and other cobras,
-    which do not always show a hood, and juveniles can pass for night adders.
+    which do not always show a hood, and a grey or olive one can suggest a Black Mamba. Juveniles can pass for night
+    adders.
   habitat: >-
     Found in almost every part of the region where there are burrows to hunt in, from the Kalahari to mountain slopes.
     It is especially plentiful in the sandy coastal scrub of the Western Cape and in highveld grassland, and turns up on
@@ -52,8 +53,8 @@ sections:
     birth to 25–50 young, exceptionally 95, each 20–31 cm long.
   venom: >-
     It has no venom, but its strong jaws and cutting teeth can slice skin deeply enough to need a doctor. Unless the
-    snake has been identified by an expert, treat a bite from any large plain snake as a possible cobra bite and go to
-    hospital.
+    snake has been identified by an expert, treat a bite from any large plain snake as a possible cobra or mamba bite
+    and go to hospital.
 range:
   - [[12.6, -16.7], [13.1, -19.0], [13.6, -21.8], [14.4, -23.2], [15.0, -25.4], [15.2, -27.5], [16.1, -29.0], [17.5, -31.8],
     [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8],

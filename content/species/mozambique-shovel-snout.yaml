@@ -7,7 +7,8 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: May rear up and gape, but it is a bluffer with no venom.
+dangerSummary: >-
+  This species has no venom, but a small snake that rears up could also be a young cobra, so stand back.
 keyFeatures:
   - Bold black markings across the head and neck
   - Yellowish or reddish body with paired dark spots
@@ -37,7 +38,9 @@ sections:
     display, lifting its front coils off the ground and swaying with its mouth open.
   diet: Small reptile eggs, located in the sand by scent, are its only known food.
   reproduction: Up to five elongated eggs are laid in early summer.
-  venom: Despite the show, it has neither fangs nor venom.
+  venom: >-
+    Despite the show, it has neither fangs nor venom. A hatchling cobra also rears and has dark marks at the neck, and
+    some can spit, so never bend over a snake that lifts its head.
 range:
   - [[31.7, -28.9], [31.8, -27.0], [31.9, -25.2], [32.4, -23.3], [33.8, -22.6], [34.9, -21.8], [35.9, -21.9], [36.0, -24.6],
     [33.7, -25.8], [33.2, -27.8], [32.4, -29.1]]

@@ -19,7 +19,7 @@ lengthMaxCm: 59
 headShapes: [indistinct, slightly_distinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [arid_desert, rocky, savanna]
-colors: [brown, red_orange, grey, cream]
+colors: [brown, red_orange, grey, cream, black]
 patterns: [speckled, plain]
 behaviors: []
 activityTimes: [night]

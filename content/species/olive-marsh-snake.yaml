@@ -19,7 +19,7 @@ lengthMaxCm: 60
 headShapes: [slightly_distinct, indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [wetland_aquatic, savanna, forest, grassland, coastal]
-colors: [olive, brown, grey, black, green, yellow, red_orange]
+colors: [olive, brown, grey, black, green, yellow, red_orange, cream]
 patterns: [striped, plain, speckled]
 behaviors: [swims]
 activityTimes: [day, night]

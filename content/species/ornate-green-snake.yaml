@@ -1,5 +1,5 @@
 commonName: Ornate Green Snake
-altNames: [Ornate Water Snake]
+altNames: []
 scientificName: Philothamnus ornatus
 synonyms: [Philothamnus irregularis ornatus, Chlorophis ornatus]
 family: Colubridae
@@ -18,8 +18,8 @@ lengthMaxCm: 80
 headShapes: [slightly_distinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [wetland_aquatic, grassland, savanna]
-colors: [green, olive, brown, red_orange, yellow, cream]
-patterns: [striped, plain]
+colors: [green, olive, brown, red_orange, yellow, cream, black]
+patterns: [striped, plain, spotted]
 behaviors: [climbs, swims, inflates_neck]
 activityTimes: [day]
 encounterFrequency: rare

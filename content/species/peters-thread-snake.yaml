@@ -20,7 +20,7 @@ headShapes: [indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping, granular]
 habitats: [savanna, grassland, rocky, coastal, arid_desert, urban]
 colors: [black, brown, grey, red_orange]
-patterns: [plain]
+patterns: [plain, speckled]
 behaviors: [burrows, plays_dead]
 activityTimes: [night, day]
 encounterFrequency: common
@@ -29,14 +29,17 @@ sections:
     The most widespread of the region's thread snakes resembles a thin strand of liquorice. It is usually black,
     sometimes dark or reddish-brown with pale-rimmed scales, and goes silver-grey if it dries out. Hatchlings are just
     as plain. The head is blunt, the eyes are buried under its shields, and the short tail ends in a spine. There are 14
-    scale rows, those of the belly being no larger than the rest. Genetic work suggests that several species are hiding
-    under this one name.
+    scale rows, those of the belly being no larger than the rest.
+
+
+    An earthworm is moist and ringed, and stretches as it crawls, whereas this snake is dry and keeps its length. The
+    blind snakes are considerably thicker. Genetic work suggests that several species are hiding under this one name.
   habitat: >-
     Found in savanna and grassland from central Namibia across Botswana and Zimbabwe to Mozambique, and south through
     the interior of South Africa to KwaZulu-Natal. It is at home in suburban gardens.
   behaviour: >-
     It lives beneath stones and logs and inside termite mounds, emerging on wet nights, when many end up in swimming
-    pools. If molested it lashes about, and may then go limp as though dead. Inside an ant nest it protects itself with
+    pools. If disturbed it lashes about, and may then go limp as though dead. Inside an ant nest it protects itself with
     a secretion smeared over its body.
   diet: >-
     Tracks ants to their nests by smell and eats the larvae and pupae. Termites are taken as well.

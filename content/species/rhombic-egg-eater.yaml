@@ -32,7 +32,7 @@ sections:
     highveld. Hatchlings are marked like their parents.
 
 
-    The venomous Rhombic Night Adder is very similar, but is stouter, with round pupils and one bold V on the head
+    The dangerous Rhombic Night Adder is very similar, but is stouter, with round pupils and one bold V on the head
     itself. This account includes *Dasypeltis loveridgei*, a western form centred on Namibia and recently recognised as
     a species.
   habitat: >-
@@ -41,7 +41,8 @@ sections:
   behaviour: >-
     At night it searches the ground and climbs bushes for nests, testing each egg with its tongue. If alarmed it folds
     into loops and slides them against each other, so that saw-edged scales on its sides produce a loud hiss. It then
-    flattens its head and strikes with the dark mouth wide open. All of this is bluff.
+    flattens its head and strikes with the dark mouth wide open. In an egg-eater this is bluff, but an adder that coils,
+    hisses and strikes is in earnest.
   diet: >-
     Nothing but birds' eggs, which may be three times as wide as its head. Bony spurs inside the neck crack the shell;
     the snake swallows the contents and spits out the remains in a neat bundle. It fasts outside the nesting season.

@@ -30,7 +30,7 @@ sections:
     patterns occur in both young and adults: plain brown to black over a straw-yellow belly; yellowish with scattered
     black blotches; and finely lined, with a dark edge to every scale. Shedding leaves the snake a surprising blue-grey
     until the soil colours it again. The eyes show as spots, and there are no wide belly scales. Small, plain
-    individuals are disturbingly like the beaked and Bibron's stiletto snakes.
+    individuals are disturbingly like the Beaked and Bibron's Stiletto Snakes.
   habitat: >-
     An eastern population occupies the bushveld of Limpopo, Mpumalanga, Eswatini, the far north of KwaZulu-Natal and
     southern Mozambique. A western one spans northern Namibia and northern Botswana.

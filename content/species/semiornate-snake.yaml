@@ -7,7 +7,8 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: May nip in self-defence, but has no venom.
+dangerSummary: >-
+  May nip but has no venom. Young cobras and garter snakes, which are dangerous, can be barred in much the same way.
 keyFeatures:
   - Black crossbars on the front half, fading towards the tail
   - Flat, dark head with pale marks around the eye
@@ -18,7 +19,7 @@ lengthMaxCm: 80
 headShapes: [slightly_distinct, indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [savanna, forest, grassland, wetland_aquatic, coastal]
-colors: [grey, olive, brown, black]
+colors: [grey, olive, brown, black, cream]
 patterns: [banded, blotched, plain]
 behaviors: [climbs]
 activityTimes: [day]
@@ -28,7 +29,7 @@ sections:
     The name means half-decorated: irregular black bars cross the forepart of the slate-grey or olive-brown body and die
     out further back. The head is blackish and somewhat flattened, with a light patch in front of and behind the
     round-pupilled eye. The throat is white and the belly greyish. Juveniles are boldly barred, while old snakes can be
-    almost uniform. It has 21 rows of smooth scales. Young cobras and garter snakes, both venomous, can look similar.
+    almost uniform. It has 21 rows of smooth scales. Young cobras and garter snakes, both dangerous, can look similar.
   habitat: >-
     Well-wooded river banks and the fringes of pans in hot, low country, from northern Zululand and Eswatini through
     Mozambique to south-eastern Zimbabwe and the Zambezi Valley.

@@ -28,7 +28,7 @@ sections:
   identification: >-
     A snake of 20 cm may be only about 2 mm thick, which makes this species look more like a length of dark wire than an
     animal. It is an unbroken brown-black, with a rounded snout and 14 rows of close-fitting scales. The young have not
-    been reported to differ. The black thread snake, which it meets in the south, is shorter in proportion to its width.
+    been reported to differ. The Black Thread Snake, which it meets in the south, is shorter in proportion to its width.
   habitat: >-
     Succulent Karoo and dry fynbos in the interior of the Western Cape and the adjoining Northern Cape. A few records
     come from southern Namibia, far to the north.

@@ -7,7 +7,8 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: Quite unable to harm you, though other small snakes with dark collars are venomous.
+dangerSummary: >-
+  The species has no venom, but the dangerous Coral Shield Cobra also has a dark collar and lives among the same rocks.
 keyFeatures:
   - Broad black collar behind the head
   - Slim, light brown body with dark-edged scales
@@ -20,7 +21,7 @@ scaleTypes: [smooth, glossy_overlapping]
 habitats: [arid_desert, rocky, savanna]
 colors: [brown, yellow, red_orange, cream, grey, black]
 patterns: [plain, speckled, banded, striped]
-behaviors: [burrows]
+behaviors: [burrows, climbs]
 activityTimes: [night]
 encounterFrequency: uncommon
 sections:
@@ -28,8 +29,8 @@ sections:
     Longer, thinner and longer-tailed than most of its genus, it is straw to chestnut brown with a wide dark band over
     the neck. Dark scale margins create a stippled or faintly lined effect, and weaker crossbars sometimes follow the
     collar. There is often a dark mark on the forehead, and the underside is white. Hatchlings already wear the collar.
-    The snout is chisel-like but not turned up. Young Coral Shield Cobras have stronger bands and a big, raised nose
-    shield.
+    The snout is chisel-like but not turned up. Young Coral Shield Cobras, which are dangerous, have stronger bands and
+    a big, raised nose shield.
   habitat: >-
     Stony hills and escarpment country in the dry west, from the Kaokoveld through central and southern Namibia to
     Namaqualand and the Augrabies area.

@@ -7,14 +7,15 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: Its strikes are only show, as it has no venom and no teeth big enough to hurt.
+dangerSummary: >-
+  It has no venom and no teeth big enough to hurt, but a plain brown snake that strikes could be a young cobra.
 keyFeatures:
   - Plain reddish or yellowish brown, with no markings
   - Rough, strongly keeled scales
   - Small, blunt head hardly wider than the neck
 lengthMinCm: 20
 lengthAvgCm: 60
-lengthMaxCm: 110
+lengthMaxCm: 120
 headShapes: [blunt_rounded, indistinct, slightly_distinct]
 scaleTypes: [keeled, rough]
 habitats: [grassland, savanna, forest, coastal, rocky, urban]

@@ -18,8 +18,8 @@ lengthAvgCm: 75
 lengthMaxCm: 130
 headShapes: [slightly_distinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
-habitats: [savanna, forest, urban, coastal, rocky, arid_desert]
-colors: [green, black, olive, yellow, brown, grey]
+habitats: [savanna, forest, urban, coastal, rocky, arid_desert, wetland_aquatic, grassland]
+colors: [green, black, olive, yellow, brown, grey, cream]
 patterns: [spotted, speckled, banded, blotched, plain]
 behaviors: [climbs, inflates_neck, swims]
 activityTimes: [day]
@@ -32,7 +32,8 @@ sections:
     iris is gold or orange, and the smooth scales are in 15 rows. Hatchlings are miniatures of the adults.
 
 
-    A Boomslang has a stubbier head, much bigger eyes and keeled scales. A Green Mamba is heavier and never spotted.
+    A Boomslang has a stubbier head, much bigger eyes and keeled scales. A Green Mamba has no black spots, but a young
+    one is just as slim and can look very like an unspotted bush snake.
   habitat: >-
     Bushveld, riverine trees, coastal forest and rocky ridges from the Eastern Cape northwards through the east and
     north of the region, and down through Namibia to Namaqualand. It thrives in suburbs such as Durban's, living in

@@ -20,9 +20,9 @@ lengthMaxCm: 62
 headShapes: [slightly_distinct, distinct_triangular, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [rocky, grassland, fynbos, arid_desert, savanna, forest]
-colors: [brown, grey, pink, cream, yellow, red_orange]
+colors: [brown, grey, pink, cream, yellow, red_orange, black]
 patterns: [spotted, blotched, chevron]
-behaviors: [climbs]
+behaviors: [climbs, hisses]
 activityTimes: [night]
 encounterFrequency: uncommon
 sections:

@@ -7,7 +7,8 @@ taxonKey: null
 inReducedEdition: false
 dangerLevel: harmless
 venomType: none
-dangerSummary: Its sudden, spring-like writhing can startle, but it is without venom and never dangerous.
+dangerSummary: >-
+  Has no venom, but a digging snout is no proof of a harmless snake: the Beaked Stiletto Snake has one too.
 keyFeatures:
   - Upturned snout with a sharp edge
   - Grey or brown, with rows of dark spots
@@ -25,20 +26,24 @@ activityTimes: [night]
 encounterFrequency: uncommon
 sections:
   identification: >-
-    A stocky, pencil-length snake with a nose like a tiny spade. The back is yellowish, grey or deep brown, finely
-    chequered with light and dark, and normally has a single or double row of dark spots. A pale patch often shows on
-    the crown, ahead of a dark neck blotch. It is white below, with 15 rows of smooth scales and a spur at the tail tip.
-    The young are small copies. The venomous Snouted Night Adder has a raised nose too, but a broader head with a dark
-    V.
+    A short, stocky snake with a nose like a tiny spade. The back is yellowish, grey or deep brown, finely chequered
+    with light and dark, and normally has a single or double row of dark spots. A pale patch often shows on the crown,
+    ahead of a dark neck blotch. It is white below, with 15 rows of smooth scales and a spur at the tail tip. The young
+    are small copies.
+
+
+    The dangerous Snouted Night Adder has a raised nose too, but a broader head with a dark V.
   habitat: >-
     Highveld grassland, Karoo scrub and fynbos, from the Western Cape across the Free State and Lesotho's lowlands to
     Gauteng and Limpopo, with scattered records in the Kalahari.
   behaviour: >-
-    Disused termite mounds are its favourite shelter, along with stones on loose soil. If touched it snaps into a flat
-    coil like a watch spring and then flings itself open, repeating the trick to confuse the attacker.
+    Disused termite mounds are its favourite shelter, along with stones on loose soil. When attacked it snaps into a
+    flat coil like a watch spring and then flings itself open, repeating the trick to confuse the attacker.
   diet: It seeks out the buried eggs of lizards and snakes, and sometimes eats a small lizard.
   reproduction: Summer clutches contain two to five eggs. The hatchlings are a mere 10–11 cm.
-  venom: It has no venom and is not known to bite people.
+  venom: >-
+    It has no venom and is not known to bite people. Stiletto snakes use the same termite mounds and also jerk about
+    when exposed, so a dark, writhing burrower must not be picked up.
 range:
   - [[17.3, -30.1], [17.6, -31.8], [17.4, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.4], [27.0, -33.2], [27.5, -31.3],
     [29.3, -29.4], [29.9, -27.2], [30.9, -25.3], [30.8, -24.0], [29.5, -24.0], [27.8, -25.3], [27.2, -26.5], [25.6, -27.6],

@@ -19,7 +19,7 @@ lengthMaxCm: 90
 headShapes: [slightly_distinct, distinct_triangular, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [rocky, grassland, savanna, forest]
-colors: [brown, red_orange, cream]
+colors: [brown, red_orange, cream, yellow]
 patterns: [plain]
 behaviors: [climbs]
 activityTimes: [night]

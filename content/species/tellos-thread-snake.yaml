@@ -33,14 +33,14 @@ sections:
     Restricted to thornveld on the Lebombo Mountains, along the border between Eswatini and southern Mozambique. It is
     rated Near Threatened.
   behaviour: >-
-    What little is known indicates a life spent in shallow, stony soil and under rocks. A photograph with an accurate
-    locality would be a valuable record.
+    What little is known indicates a life spent in shallow, stony soil and under rocks. Its daily and seasonal rhythms
+    have not been studied.
   diet: >-
     Tiny invertebrates, probably gathered in the galleries of ants or termites.
   reproduction: >-
     It is reported to lay eggs, in unknown numbers.
   venom: >-
-    The species has no venom. Pale marks near the mouth are no guarantee, because Bibron's stiletto snake may have white
+    The species has no venom. Pale marks near the mouth are no guarantee, because Bibron's Stiletto Snake may have white
     lips, and its bite requires hospital treatment.
 range:
   - [[31.7, -25.6], [32.2, -25.5], [32.4, -26.0], [32.4, -26.8], [32.3, -27.5], [31.9, -27.7], [31.6, -27.3],

@@ -38,7 +38,9 @@ sections:
     exposed, it may wind and unwind its body in violent jerks.
   diet: Reptile eggs form nearly the whole diet, and are slit by blade-like teeth as they go down.
   reproduction: A clutch consists of three or four long eggs, laid in summer.
-  venom: No venom is produced, and the mouth is too small to do harm.
+  venom: >-
+    No venom is produced, and the mouth is too small to do harm. The dangerous Beaked Stiletto Snake digs in the same
+    sandveld and has a similar snout, though its back is plain.
 range:
   - [[15.2, -18.5], [14.6, -19.7], [15.2, -22.7], [17.8, -23.7], [20.5, -24.8], [22.2, -26.4], [23.3, -28.0], [24.4, -29.0],
     [26.2, -28.7], [27.2, -26.9], [29.3, -25.9], [30.6, -25.7], [31.3, -27.0], [32.2, -26.8], [32.4, -24.0], [32.4, -21.2],

@@ -9,8 +9,8 @@ dangerLevel: harmless
 venomType: none
 dangerSummary: A rarely seen crevice dweller with no venom and no means of causing injury.
 keyFeatures:
-  - Slender, with dark blotches or bars on a pale back
-  - Dark patch on the neck
+  - Slender, patterned in dark brown and yellowish brown
+  - Lives in narrow cracks in rock
   - Flattened head with a rounded, wedge-like snout
 lengthMinCm: null
 lengthAvgCm: 25
@@ -26,9 +26,9 @@ encounterFrequency: rare
 sections:
   identification: >-
     Built for squeezing rather than digging, it is slimmer than other shovel-snouts, with a flat head and comparatively
-    large eyes. The back is light brown to yellowish, with a dark patch on the nape followed by a series of dark brown
-    blotches or short bars that may run together. The belly is pale and the scales smooth. Only a handful of specimens
-    have been described, so its full variation, including the look of the young, is uncertain.
+    large eyes. The back is patterned in dark brown and a lighter, yellowish brown, with markings that may stand apart
+    or run together along the spine. The belly is pale and the scales smooth. Only a handful of specimens have been
+    described, so its full variation, including the look of the young, is uncertain.
   habitat: >-
     Granite and other rock outcrops in the dry mopane country of north-western Namibia, from around Kamanjab and
     Sesfontein to the Kunene. It was first found in Angola.

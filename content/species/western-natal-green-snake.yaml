@@ -36,8 +36,8 @@ sections:
     coast, the Green Mamba must be considered too.
   habitat: >-
     This is the usual green snake of cooler, higher country. It follows wooded rivers, kloofs and forest margins from
-    the southern Cape through the Eastern Cape and KwaZulu-Natal Midlands to Eswatini, Mpumalanga, Gauteng, Limpopo and
-    North West, and does well in established gardens.
+    the southern Cape through the Eastern Cape and KwaZulu-Natal Midlands to the north-eastern Free State, western
+    Eswatini, Mpumalanga, Gauteng, Limpopo and North West, and does well in established gardens.
   behaviour: >-
     It divides its day between shrubs and the ground, seldom far from a stream or dam, and takes to the water readily.
     On cool mornings it lies out on top of a bush to warm up. It is nervous and generally vanishes at the first

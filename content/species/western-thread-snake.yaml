@@ -40,7 +40,7 @@ sections:
   reproduction: >-
     Almost certainly lays eggs, but no nest has been reported.
   venom: >-
-    It is free of venom. Where the desert gives way to savanna it overlaps with Bibron's stiletto snake, which is
+    It is free of venom. Where the desert gives way to savanna it overlaps with Bibron's Stiletto Snake, which is
     thicker and much darker and should never be touched.
 range:
   - [[12.6, -16.9], [14.6, -17.3], [15.8, -18.3], [15.9, -20.8], [16.5, -21.5], [18.8, -21.7], [18.8, -23.3],

@@ -28,11 +28,13 @@ sections:
   identification: >-
     Among the largest blind snakes in the world, it can approach a metre in length. Some have irregular black blotches,
     while others carry many fine dark lines that merge with age into an almost solid dark back. Fresh skin is blue-grey
-    or whitish between the markings and gradually stains to yellowish or rusty brown. The belly is pale. A horny edge
-    crosses the snout, the eyes lie under the scales, and the tail is a mere stub with a spine. Juveniles are slimmer
-    and often greyer, and are the most likely to be muddled with a stiletto snake.
+    or whitish between the markings and gradually stains to yellowish or rusty brown. The belly is pale.
+
+
+    A horny edge crosses the snout, the eyes lie under the scales, and the tail is a mere stub with a spine. Juveniles
+    are slimmer and often greyer, and are the most likely to be muddled with a stiletto snake.
   habitat: >-
-    Savanna throughout most of Zimbabwe and central Mozambique, reaching eastern Botswana and northern Limpopo.
+    Savanna throughout most of Zimbabwe and central Mozambique, reaching eastern Botswana and Limpopo.
   behaviour: >-
     Big adults live deep down and are rarely seen until prolonged rain drives them up, by day or night. Smaller ones
     turn up under stones and logs.
