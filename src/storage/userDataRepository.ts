@@ -40,6 +40,9 @@ function createSession(storage: KeyValueStore, migrationSteps: readonly Migratio
   async function writePages(updatePages: (pages: Page[]) => Page[]): Promise<void> {
     const data = getWritableData();
     const { pages, entries } = serializeChangedPages(data.pages, updatePages(data.pages));
+    if (Object.keys(entries).length === 0) {
+      return;
+    }
     // The first write records the format version together with the data.
     const settingsText = data.settingsText ?? serializeSettings({ settings: data.settings, schemaVersion });
     await storage.setMany(data.settingsText === null ? { ...entries, [SETTINGS_KEY]: settingsText } : entries);
