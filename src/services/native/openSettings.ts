@@ -1,0 +1,5 @@
+import { Linking } from 'react-native';
+
+export async function openSettings(): Promise<void> {
+  await Linking.openSettings();
+}
