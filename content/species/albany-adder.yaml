@@ -1,5 +1,5 @@
 commonName: Albany Adder
-altNames: []
+altNames: [Albanie-adder]
 scientificName: Bitis albanica
 synonyms: [Bitis cornuta albanica]
 family: Viperidae
@@ -29,11 +29,14 @@ sections:
     Adults are only 20–25 cm long, with a thick body, a thin neck and a broad head. The ground colour is grey to
     grey-brown. Paired dark brown or black blotches run down the back, set off by whitish patches, and smaller marks lie
     along the flanks. A few raised scales form a low tuft over each eye, though in some individuals this is barely
-    there. The scales are keeled and dull. The young are patterned like their parents. A newborn Puff Adder is of
-    similar size but has pale V-shaped marks.
+    there.
+
+
+    The scales are keeled and dull. The young are patterned like their parents. A newborn Puff Adder is of similar size
+    but has pale V-shaped marks.
   habitat: >-
     Found only in the Algoa Bay area of the Eastern Cape, in bontveld, a patchwork of thicket clumps and short, stony
-    grassland on limestone. The map includes older records from places where it has not been seen for many years. It is
+    grassland on limestone. It once lived as far inland as Makhanda, but has not been seen there for many years. It is
     listed as Endangered, and mining, development and illegal collecting all threaten it.
   behaviour: >-
     So few have been found that its habits are largely unknown. It lives on the ground, basks near cover and seems to

@@ -29,8 +29,10 @@ sections:
   identification: >-
     Youngsters are yellowish or light brown, with dark scale edges and a black collar across the throat. They deepen
     with age through coppery and purplish brown to almost black, and the collar becomes hard to see. The belly is
-    yellow, increasingly clouded with brown. A less common banded form is black with several broad yellow bands. The
-    snout is tipped with a prominent scale. It is so like the Snouted Cobra that locality is the best guide from a
+    yellow, increasingly clouded with brown. A less common banded form is black with several broad yellow bands.
+
+
+    The snout is tipped with a prominent scale. It is so like the Snouted Cobra that locality is the best guide from a
     distance; the smooth scales are normally in 17 rows at midbody, against 19 in that species.
   habitat: >-
     Sandy savanna and woodland, particularly near rivers and pans, from the Windhoek area through northern Namibia and
@@ -43,8 +45,8 @@ sections:
     Will eat almost any small animal, including toads, rodents, lizards, snakes and birds, and steals eggs from hen
     houses.
   reproduction: >-
-    Clutches of two dozen eggs or more are possible, laid in early summer. The hatchlings measure 22–34 cm and can hood
-    straight away.
+    A clutch, laid in early summer, can be as small as 8 eggs or as large as 33. The hatchlings measure 22–34 cm and can
+    hood straight away.
   venom: >-
     A big individual injects a great deal of venom, which acts mainly on the nerves. The bite hurts and may swell, and
     heavy eyelids and difficulty in swallowing warn that breathing could fail. Its venom is not among those used to make

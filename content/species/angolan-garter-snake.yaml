@@ -22,7 +22,7 @@ habitats: [savanna, grassland, forest]
 colors: [black, grey, brown, cream, yellow]
 patterns: [banded, plain]
 behaviors: [burrows, inflates_neck]
-activityTimes: [night]
+activityTimes: [day, night]
 encounterFrequency: rare
 sections:
   identification: >-

@@ -30,7 +30,7 @@ sections:
     Stockier than Bibron's stiletto snake, this species is named for its snout, which juts over the mouth and has a
     sharp, level digging edge. The upper side is unmarked blackish-brown or dark grey. White or pinkish cream covers the
     belly and extends onto the lips and the lowest part of the flanks. Juveniles have the same two-tone colouring. The
-    eyes are tiny, the tail ends in a short spine, and there are usually 23–25 rows of smooth scales at midbody.
+    eyes are tiny, the tail ends in a short spine, and there are 21–25 rows of smooth scales at midbody.
 
 
     The beak makes it a dangerous double of the harmless beaked blind snakes and shovel-snouts, and of the quill-snouted

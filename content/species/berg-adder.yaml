@@ -8,8 +8,8 @@ inReducedEdition: false
 dangerLevel: dangerous
 venomType: mixed
 dangerSummary: >-
-  Small but serious: the venom affects sight, taste and smell and can weaken breathing, so a bite needs a hospital
-  urgently.
+  Small but serious: the venom affects sight, taste and smell and can stop a person's breathing, so a bite is a hospital
+  emergency.
 keyFeatures:
   - Small, stout mountain adder without horns
   - Rows of dark half-moons along a pale line on each side
@@ -24,7 +24,7 @@ habitats: [grassland, fynbos, rocky, coastal]
 colors: [grey, brown, olive, black, cream, red_orange, yellow]
 patterns: [blotched, spotted, chevron, striped, plain]
 behaviors: [hisses, inflates_neck]
-activityTimes: [day]
+activityTimes: [day, night]
 encounterFrequency: uncommon
 sections:
   identification: >-
@@ -39,7 +39,8 @@ sections:
     fynbos up to about 3,000 m, and reaches sea level in the southern Cape.
   behaviour: >-
     Hikers meet it sunning itself on footpaths, ledges and grass tussocks, and climbers risk putting a hand on it. It is
-    quick-tempered, hissing and lunging while it wriggles towards cover. In cold weather it stays under rocks.
+    quick-tempered, hissing and lunging while it wriggles towards cover. It is sometimes out after dark, and in cold
+    weather stays under rocks.
   diet: >-
     Takes lizards, small rodents and amphibians, including the rain frogs of the high slopes.
   reproduction: >-
@@ -47,9 +48,12 @@ sections:
   venom: >-
     Unusually for an adder, the venom attacks the nerves as well as causing local pain and swelling. Drooping eyelids,
     blurred or double vision, dizziness and loss of taste and smell can develop within hours, and the salt level in the
-    blood may fall dangerously over the next few days. Severe cases need a ventilator. There is no antivenom for this
-    species and the polyvalent product should not be used. A hospital treats the symptoms, so begin the journey off the
-    mountain without waiting for them to appear.
+    blood may fall dangerously over the next few days. Breathing can fail hours after the bite, and some patients need a
+    ventilator for days.
+
+
+    There is no antivenom for this species and the polyvalent product should not be used. A hospital treats the
+    symptoms, so begin the journey off the mountain without waiting for them to appear.
 range:
   - [[18.6, -31.8], [19.2, -31.8], [19.6, -32.6], [20.0, -33.1], [21.5, -33.1], [23.5, -33.15], [25.3, -33.1],
      [26.4, -32.95], [27.3, -32.6], [27.4, -33.0], [26.8, -33.6], [25.9, -34.4], [24.6, -34.6], [22.4, -34.55],

@@ -54,8 +54,8 @@ sections:
   venom: >-
     The venom destroys tissue. Intense pain comes quickly, followed by swelling, tender glands and often blisters, and
     some victims lose a fingertip or a whole finger. Most were bitten while picking up a snake they thought was
-    harmless, or treading on one barefoot. Although a bite is not expected to kill, it always needs a hospital. There is
-    no antivenom for it, so doctors treat the pain and the wound.
+    harmless, or treading on one barefoot. A bite always needs a hospital, and could threaten the life of a small child.
+    There is no antivenom for it, so doctors treat the pain and the wound.
 range:
   - [[11.9, -16.7], [18.0, -16.9], [24.5, -17.0], [27.0, -17.2], [28.5, -15.3], [33.0, -15.1], [35.5, -16.8],
      [36.9, -18.7], [35.4, -20.2], [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.3], [31.5, -30.1],

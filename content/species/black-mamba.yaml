@@ -1,5 +1,5 @@
 commonName: Black Mamba
-altNames: [Swartmamba, iMamba]
+altNames: [Swartmamba, iMamba, Rovambira, Mokwepa]
 scientificName: Dendroaspis polylepis
 synonyms: [Dendroaspis polylepis polylepis]
 family: Elapidae
@@ -23,24 +23,27 @@ scaleTypes: [smooth, glossy_overlapping]
 habitats: [savanna, rocky, forest, coastal, grassland, urban, arid_desert]
 colors: [grey, olive, brown, black, cream, green]
 patterns: [plain, banded, speckled, blotched]
-behaviors: [climbs, spreads_hood, hisses, inflates_neck]
-activityTimes: [day]
+behaviors: [climbs, spreads_hood, hisses, inflates_neck, swims]
+activityTimes: [day, night]
 encounterFrequency: common
 sections:
   identification: >-
     Africa's longest venomous snake is named for the black lining of its mouth. The body is gunmetal grey, olive or
     khaki brown, only rarely near black, and often darkens towards the tail, where there may be mottling or faint
-    slanting bars. The belly is pale grey or greenish white. The head is long and straight-sided, with a mouth line that
-    seems to smile. Juveniles are lighter, grey to greenish olive, and very thin. Scales are smooth, in 23–25 rows.
-    Adults are commonly 2.4–2.8 m; lengths above 4 m come from old records.
+    slanting bars. The belly is pale grey or greenish white.
+
+
+    The head is long and straight-sided, with a mouth line that seems to smile. Juveniles are lighter, grey to greenish
+    olive, and very thin. Scales are smooth, in 23–25 rows. Adults are commonly 2.4–2.8 m; lengths above 4 m come from
+    old records.
   habitat: >-
     Bushveld, wooded valleys and granite koppies from Pondoland and KwaZulu-Natal, including Durban's suburbs, north
     through Eswatini, the Lowveld and Limpopo to Mozambique and Zimbabwe, and west across Botswana into Namibia. It is
     absent from the open Highveld, the Karoo and the Western Cape.
   behaviour: >-
-    Alert and active by day, on the ground or in trees, it may use the same termite mound, crevice or roof for years. It
-    does not chase people and normally flees early. If its way out is blocked it rears, spreads a narrow hood, gapes and
-    hisses. It can then strike high, far and several times, so back well away.
+    It hunts by day, on the ground or in trees, and only occasionally moves after dark. One may use the same termite
+    mound, crevice or roof for years. It does not chase people and normally flees early. If its way out is blocked it
+    rears, spreads a narrow hood, gapes and hisses. It can then strike high, far and several times, so back well away.
   diet: >-
     Hunts warm-blooded prey such as rats, squirrels, young dassies and birds.
   reproduction: >-
@@ -55,6 +58,6 @@ range:
   - [[13.0, -16.9], [18.0, -16.8], [25.0, -17.0], [27.0, -16.8], [28.6, -15.3], [31.0, -15.0], [33.8, -15.4],
      [35.6, -17.0], [37.0, -18.7], [35.5, -20.1], [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4],
      [31.4, -30.3], [29.7, -32.1], [28.9, -31.3], [29.0, -30.0], [29.1, -28.7], [30.3, -27.9], [30.5, -26.3],
-     [29.2, -25.9], [27.5, -26.05], [25.6, -26.3], [24.0, -26.8], [22.2, -26.6], [20.6, -25.5], [19.2, -25.1],
+     [29.2, -25.9], [27.5, -26.05], [25.6, -26.3], [24.0, -27.0], [22.4, -27.2], [20.6, -26.3], [19.2, -25.1],
      [18.3, -26.6], [17.5, -27.5], [16.5, -26.7], [16.0, -25.0], [15.9, -23.0], [15.2, -21.6], [14.8, -20.0],
      [13.4, -18.8]]

@@ -1,5 +1,5 @@
 commonName: Black-necked Spitting Cobra
-altNames: [Swartnekspoegkobra]
+altNames: [Swartkeelspoegkobra]
 scientificName: Naja nigricollis
 synonyms: [Naja nigricollis nigricollis, Naja nigricollis crawshayi]
 family: Elapidae

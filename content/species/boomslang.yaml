@@ -1,5 +1,5 @@
 commonName: Boomslang
-altNames: [Tree Snake, Inambezulu]
+altNames: [Tree Snake, Indlondlo]
 scientificName: Dispholidus typus
 synonyms: [Dispholidus viridis, Dispholidus typus viridis, Dispholidus typus typus]
 family: Colubridae
@@ -19,7 +19,7 @@ lengthMinCm: 29
 lengthAvgCm: 135
 lengthMaxCm: 205
 headShapes: [blunt_rounded, slightly_distinct, distinct_triangular]
-scaleTypes: [keeled, rough]
+scaleTypes: [keeled, rough, smooth]
 habitats: [savanna, forest, fynbos, grassland, arid_desert, coastal, urban]
 colors: [green, brown, olive, black, yellow, grey, red_orange, cream]
 patterns: [plain, speckled, spotted, banded, striped]

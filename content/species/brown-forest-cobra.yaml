@@ -8,8 +8,7 @@ inReducedEdition: false
 dangerLevel: dangerous
 venomType: neurotoxic
 dangerSummary: >-
-  Seldom bites, but its powerful nerve venom can stop breathing; a bite is life-threatening and needs a hospital
-  immediately.
+  Its powerful nerve venom can stop breathing; bites are rare but life-threatening and need a hospital immediately.
 keyFeatures:
   - Yellow-brown in front, darkening to a black tail
   - Highly polished scales
@@ -31,11 +30,15 @@ sections:
     The region's longest cobra looks two-toned and freshly varnished. Its head and forebody are yellowish brown, heavily
     flecked with black, and the colour deepens along the body to a gleaming black tail. The belly is cream or yellow
     with dark speckles, and the pale lip scales often have black margins. Juveniles can be darker overall, sometimes
-    with fine light flecks. Smooth scales lie in 19 rows at midbody. Until 2018 it was generally included in *Naja
-    melanoleuca*, a name now kept for a Central African forest cobra but still found in many guides.
+    with fine light flecks. Smooth scales lie in 19 rows at midbody.
+
+
+    Until 2018 it was generally included in *Naja melanoleuca*, a name now kept for a Central African forest cobra but
+    still found in many guides.
   habitat: >-
-    Lowland forest and moist thicket, usually near water, along the coast of northern KwaZulu-Natal and through
-    Mozambique to the eastern valleys of Zimbabwe. It is seen in gardens and camps around St Lucia and Kosi Bay.
+    Lowland forest and moist thicket, usually near water, along the KwaZulu-Natal coast north of Durban and through
+    Mozambique to the eastern valleys of Zimbabwe. It is seen in gardens and camps around St Lucia and Kosi Bay, and
+    there are a few records from Pafuri and the Soutpansberg.
   behaviour: >-
     Agile and watchful, it climbs high into trees and swims strongly in lakes and streams. It may be active at any hour,
     particularly around dusk, and likes to bask. Usually it is gone before a person gets close. One that is trapped
@@ -46,11 +49,12 @@ sections:
     Hollow logs and holes in the ground receive the 11–26 eggs in summer. Hatchlings range from about 25 to 43 cm.
   venom: >-
     Thanks to its shyness, bites are very rare in southern Africa. They are nonetheless grave, because a large volume of
-    paralysing venom can be injected, causing drowsiness, limp muscles and respiratory failure, with some local
-    swelling. The forest cobra is included in polyvalent antivenom. Anyone bitten must be moved to hospital as fast as
-    possible.
+    paralysing venom can be injected, causing drowsiness, limp muscles and respiratory failure. The limb may swell, and
+    flesh around the bite can die. The forest cobra is included in polyvalent antivenom. Anyone bitten must be moved to
+    hospital as fast as possible.
 range:
   - [[28.3, -16.5], [29.3, -15.3], [31.0, -15.0], [33.8, -15.4], [35.6, -17.0], [37.0, -18.7], [35.5, -20.1],
-     [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.6, -29.8], [31.0, -29.3], [31.2, -28.6],
+     [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.4, -30.0], [30.9, -29.7], [31.2, -28.6],
      [31.7, -27.6], [31.7, -25.3], [32.8, -24.5], [33.1, -23.2], [32.2, -21.6], [31.8, -20.1], [32.1, -18.6],
      [31.8, -17.3], [30.2, -16.85]]
+  - [[30.0, -22.8], [30.5, -22.5], [31.0, -22.2], [31.5, -22.25], [31.45, -22.7], [30.7, -23.15], [30.1, -23.2]]

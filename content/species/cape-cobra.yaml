@@ -20,18 +20,20 @@ lengthMaxCm: 230
 headShapes: [slightly_distinct, blunt_rounded, indistinct]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [arid_desert, fynbos, savanna, grassland, rocky, coastal, urban, wetland_aquatic]
-colors: [yellow, brown, red_orange, black, cream, olive]
+colors: [yellow, brown, red_orange, black, cream, olive, grey]
 patterns: [plain, speckled, blotched, spotted, banded]
 behaviors: [spreads_hood, inflates_neck, hisses, climbs, swims]
-activityTimes: [day]
+activityTimes: [day, night]
 encounterFrequency: common
 sections:
   identification: >-
     Colour is a poor guide to this cobra. It can be butter yellow, as is usual in the Kalahari, or golden with brown
     flecks, copper, mahogany or nearly black. Speckled snakes are common in the Western Cape and very dark ones in
     Namaqualand. Juveniles are dull yellowish with a broad, dark brown throat band that fades over the first few years.
+
+
     The head is short and broad, and the shiny, smooth scales form 19–21 rows. Unhooded, it is often confused with the
-    Mole Snake, which has a thicker body and a small, pointed head.
+    Mole Snake, which has a thicker body and a small, pointed head. The absence of a hood proves nothing.
   habitat: >-
     Fynbos, Karoo, Kalahari and dry grassland across the three Cape provinces, the Free State, North West and lowland
     Lesotho, into Botswana and the southern half of Namibia. It is at home on farms and on the fringes of Cape Town, and
@@ -44,8 +46,8 @@ sections:
     Rodents, lizards, frogs and many snakes, even other Cape Cobras. In the Kalahari it works through sociable weaver
     nests for eggs and chicks.
   reproduction: >-
-    After mating in spring, the female lays 8–20 eggs underground in midsummer. Her young hatch at 34–40 cm, fully
-    armed.
+    After mating in spring, the female lays 8–20 eggs underground in midsummer. Her young hatch at 34–40 cm, already
+    able to give a dangerous bite.
   venom: >-
     Its nerve venom is the most potent of any African cobra, and together with the Black Mamba it accounts for most
     snakebite deaths in South Africa. The wound may look trivial. Drooping eyelids, drooling and weakness can advance to

@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: dangerous
 venomType: neurotoxic
 dangerSummary: >-
-  Its nerve venom can cause paralysis and has been blamed for the deaths of children; any bite is an emergency.
+  Its nerve venom can paralyse breathing and has killed a child; any bite is an emergency that needs a hospital.
 keyFeatures:
   - Orange or coral with black bands; duller in Namibia
   - Large shield-like scale on the nose
@@ -28,10 +28,12 @@ encounterFrequency: uncommon
 sections:
   identification: >-
     A short, solid snake with an enlarged scale capping the snout. The southern form is orange to coral red, with black
-    bands that circle the body, a black bar through the eyes and a chevron on the nape. It rarely reaches 60 cm. In
-    central and northern Namibia the subspecies *cowlesi* grows larger and is dirty white, pinkish or grey-brown, with
-    faint bands or none and often a black head; in the far north-west the head may be pale. The young of both are
-    clearly banded. Scales are smooth, in 19 rows in the south and usually 21 in the north. Tiger snakes look similar
+    bands that circle the body, a black bar through the eyes and a chevron on the nape. It rarely reaches 60 cm.
+
+
+    In central and northern Namibia the subspecies *cowlesi* grows larger and is dirty white, pinkish or grey-brown,
+    with faint bands or none and often a black head; in the far north-west the head may be pale. The young of both are
+    clearly banded. Scales are smooth, in 19 rows in the south and usually 21–23 in the north. Tiger snakes look similar
     but have a broad head on a thin neck.
   habitat: >-
     Rocky outcrops and stony or sandy veld in the dry west, from the Western and Eastern Cape through the Karoo, the
@@ -45,9 +47,9 @@ sections:
     The 3–11 eggs are laid in summer and produce hatchlings of 17–18 cm.
   venom: >-
     The venom is poorly studied but acts on the nerves. Some bites have had little effect, while others have led to
-    drooping eyelids, weakness and difficulty in breathing, and the Namibian form is reported to have killed two
-    children. No antivenom is known to cover it. Survival in a severe case depends on breathing support, so reach a
-    hospital quickly.
+    drooping eyelids, weakness and difficulty in breathing. The death of a child bitten by the Namibian form has been
+    confirmed, and there are older reports of others. No antivenom is known to cover it. Survival in a severe case
+    depends on breathing support, so reach a hospital quickly.
 range:
   - [[11.9, -16.8], [13.8, -16.9], [15.3, -17.7], [17.4, -17.9], [18.6, -18.8], [19.5, -20.7], [19.5, -22.8],
      [19.0, -24.2], [19.1, -26.6], [20.2, -27.7], [22.5, -28.0], [23.5, -28.7], [25.4, -28.9], [26.9, -29.6],

@@ -28,9 +28,11 @@ sections:
   identification: >-
     Somewhat slimmer than the other small adders, it is ash grey to dark grey, or buff with a pinkish to rusty cast. A
     series of bars crosses the back, each made of a dark centre with a whitish spot and a light brown patch to either
-    side. The top of the head is more or less unmarked. A ridge overhangs each eye, with none of the spikes seen on the
-    Horned and Many-horned Adders that live nearby. The belly is grey and mottled. Young snakes are barred too. The
-    keeled scales run in 25–27 rows.
+    side. The top of the head is more or less unmarked.
+
+
+    A ridge overhangs each eye, with none of the spikes seen on the Horned and Many-horned Adders that live nearby. The
+    belly is grey and mottled. Young snakes are barred too. The keeled scales run in 25–27 rows.
   habitat: >-
     Hot, nearly bare mountainsides and gorges along the lower Orange River, from Augrabies Falls to the Richtersveld,
     and northwards through the Fish River country to Aus in Namibia.
@@ -44,9 +46,10 @@ sections:
     Broods are often of just four or five, though as many as 14 have been counted. The babies are born live, measuring
     10–12 cm.
   venom: >-
-    Its effect on people is essentially undocumented. Swelling and pain from tissue damage are assumed, but other
-    symptoms cannot be excluded. Whether any antivenom covers it has not been confirmed. From a canyon trail or a remote
-    camp it can take many hours to reach a hospital, so arrange evacuation immediately.
+    Very little has been written about its effect on people. Expect swelling and pain from tissue damage, and tell the
+    doctor about any change in eyesight or strength, since nerve symptoms cannot be excluded. Whether any antivenom
+    covers it has not been confirmed. From a canyon trail or a remote camp it can take many hours to reach a hospital,
+    so arrange evacuation immediately.
 range:
   - [[15.9, -26.5], [16.6, -26.35], [17.3, -26.8], [18.0, -27.3], [18.5, -28.1], [19.5, -28.2], [20.4, -28.2],
      [20.9, -28.6], [20.7, -29.1], [19.6, -29.2], [18.5, -29.35], [17.6, -29.65], [17.05, -29.2], [16.6, -28.4],

@@ -21,7 +21,7 @@ lengthMaxCm: 145
 headShapes: [pointed_snout, slightly_distinct, distinct_triangular]
 scaleTypes: [keeled, rough, smooth]
 habitats: [forest, savanna, coastal, urban]
-colors: [grey, brown, green, olive, pink, cream, black]
+colors: [grey, brown, green, olive, pink, cream, black, red_orange]
 patterns: [speckled, blotched, banded, plain]
 behaviors: [climbs, inflates_neck]
 activityTimes: [day]

@@ -29,8 +29,11 @@ sections:
     No other local snake is so thickset or so intricately marked. Long buff rectangles alternate with dark hourglasses
     down the spine, and the flanks carry triangles and diamonds of brown, purple and pink. The huge head is cream or
     pale tan, with a fine central line like the midrib of a dead leaf and a dark wedge spreading down from each silvery
-    eye. Two small horns stand between the nostrils. The young are just as richly coloured. Scales are keeled, in 33–46
-    rows. South African adults reach nearly 1.5 m, and larger ones live in the tropics.
+    eye. Two small horns stand between the nostrils.
+
+
+    The young are just as richly coloured. Scales are keeled, in 33–46 rows. South African adults reach nearly 1.5 m,
+    and larger ones live in the tropics.
   habitat: >-
     Coastal dune forest, thicket and the adjoining grassland in northern KwaZulu-Natal, mainly around Lake St Lucia, and
     into the far south of Mozambique. It appears again in the wet forests of eastern Zimbabwe and central Mozambique.

@@ -20,8 +20,8 @@ lengthMaxCm: 250
 headShapes: [slightly_distinct, blunt_rounded, indistinct]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [forest, coastal, savanna, urban]
-colors: [green, yellow]
-patterns: [plain]
+colors: [green, yellow, olive]
+patterns: [plain, speckled]
 behaviors: [climbs, hisses]
 activityTimes: [day]
 encounterFrequency: uncommon
@@ -30,8 +30,11 @@ sections:
     A large tree snake of clear, even green, sometimes with a scattering of single yellow scales, and light green or
     yellow-green below. The head is long and flat-sided, the eye is modest in size and the mouth is pale inside.
     Hatchlings are bluish green or yellowish green, and adults turn dull before shedding. The smooth scales are usually
-    in 19 rows. A green Boomslang has a short head with enormous eyes. The harmless green snakes are smaller and
-    thinner, but a young mamba is so like them that no green snake should be approached.
+    in 19 rows.
+
+
+    A green Boomslang has a short head with enormous eyes. The harmless green snakes are smaller and thinner, but a
+    young mamba is so like them that no green snake should be approached.
   habitat: >-
     In South Africa it keeps to coastal forest and dense bush from Pondoland through KwaZulu-Natal, seldom far from the
     sea, and lives in leafy suburbs within that strip. It continues up the Mozambican lowlands to the forests of

@@ -29,8 +29,11 @@ sections:
     A polished, round-bodied snake with a blunt head and a stumpy tail. The young are evenly ringed in black and white
     or pale grey, and the breadth of the pale bands sets them apart from young Zambezi Garter Snakes. With age the light
     areas fill with grey until only their edges survive as thin, paired crosslines. The largest individuals can be
-    uniformly grey-black. The underside is paler, usually a steely grey. There are just 13 rows of smooth scales at
-    midbody. Several harmless burrowers look much like an adult, as does the venomous stiletto snake.
+    uniformly grey-black.
+
+
+    The underside is paler, usually a steely grey. There are just 13 rows of smooth scales at midbody. Several harmless
+    burrowers look much like an adult, as does the venomous stiletto snake, so none of them should be picked up.
   habitat: >-
     Within the region it belongs to the miombo woodland and grassy clearings of Zimbabwe's central and northern plateau,
     including the Harare area. The rest of its range lies in Zambia, Angola and the Congo basin.

@@ -28,9 +28,12 @@ sections:
   identification: >-
     Look for one pointed scale standing up over each eye, although the odd individual lacks it. Colour follows the local
     soil: pale grey around Etosha, buff or pinkish in the Namib, brick red to orange in the Kalahari, and grey-brown or
-    olive-brown in the Karoo. A row of dark, often pale-edged blotches runs along the back, with another on each flank.
-    Males are the more colourful, while the larger females can be nearly plain. The tail tip is often dark. Babies have
-    the same horns and blotches. There are 23–31 rows of rough scales.
+    olive-brown in the Karoo.
+
+
+    A row of dark, often pale-edged blotches runs along the back, with another on each flank. Males are the more
+    colourful, while the larger females can be nearly plain. The tail tip is often dark. Babies have the same horns and
+    blotches. There are 23–31 rows of rough scales.
   habitat: >-
     The most widespread of the small adders, found on sandy and gravelly flats through the Karoo, Namaqualand, Namibia
     and the Kalahari, and east through dry bushveld to Limpopo and southern Zimbabwe.
@@ -45,9 +48,9 @@ sections:
     Mating takes place in spring. Litters range from 3 to 27, and the 10–15 cm young arrive in summer or early autumn,
     when lizard eggs are hatching.
   venom: >-
-    Bites bring strong pain and swelling, and sometimes blisters or a patch of dead skin. The dose is small and life is
-    seldom at risk. Polyvalent antivenom should not be used for this snake, and no other is known to cover it. A
-    hospital can control the pain and look after the wound.
+    Bites bring strong pain and swelling, and sometimes blisters or a patch of dead skin. Nausea, vomiting and shock
+    have also been reported, although life is seldom at risk. Polyvalent antivenom should not be used for this snake,
+    and no other is known to cover it. A hospital can control the pain and look after the wound.
 range:
   - [[11.3, -16.8], [14.0, -16.9], [17.4, -17.3], [19.2, -18.1], [20.4, -19.7], [22.2, -19.9], [24.0, -19.4],
      [26.0, -19.0], [27.9, -17.9], [29.0, -18.4], [30.0, -19.6], [30.2, -20.3], [32.0, -20.5], [32.0, -21.9],

@@ -22,22 +22,25 @@ scaleTypes: [keeled, rough]
 habitats: [wetland_aquatic, grassland, savanna, coastal]
 colors: [grey, brown, black, yellow, cream, red_orange, olive]
 patterns: [blotched, spotted, banded, striped, chevron]
-behaviors: [hisses]
+behaviors: [hisses, inflates_neck]
 activityTimes: [day, night]
 encounterFrequency: rare
 sections:
   identification: >-
     A moderately stout viper with a rather long head and one large scale, like an eyebrow, above each eye. It is
     grey-brown, sometimes with a reddish tinge. Blackish blotches run down the middle of the back and along both flanks,
-    and between the rows short yellowish dashes make a broken line. Three dark chevrons cross the head. The belly is
-    off-white with black marks, and the tail is yellow or orange underneath. Newborns look much the same. Females
-    outgrow males. The strongly keeled scales are set in 27–29 rows.
+    and between the rows short yellowish dashes make a broken line. Three dark chevrons cross the head.
+
+
+    The belly is off-white with black marks, and the tail is yellow or orange underneath. Newborns look much the same.
+    Females outgrow males, and most adults are 25–45 cm long. The strongly keeled scales are set in 27–29 rows.
   habitat: >-
     Marshes, floodplains and seasonally wet grassland in central Mozambique, from the lower Zambezi to the country
     around Beira. Outside the region it follows the Shire River to Lake Malawi and southern Tanzania.
   behaviour: >-
     It lives in rodent burrows and suns itself at the entrance, setting out to hunt as the light fades. It stays on the
-    ground, where thick grass makes it hard to see. If molested it draws into tight coils, hisses and strikes quickly.
+    ground, where thick grass makes it hard to see, so closed boots and a torch are worth having on a floodplain after
+    sunset. If molested it draws into tight coils, hisses and strikes quickly.
   diet: >-
     Reed frogs and other small amphibians are its main prey, supplemented by young rodents and lizards.
   reproduction: >-

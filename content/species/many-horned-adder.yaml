@@ -1,5 +1,5 @@
 commonName: Many-horned Adder
-altNames: [Veelhoringadder, Hornsman]
+altNames: [Veelhoringadder, Hornsman, Veelhoringsman]
 scientificName: Bitis cornuta
 synonyms: [Bitis cornuta cornuta]
 family: Viperidae
@@ -28,25 +28,27 @@ sections:
   identification: >-
     A cluster of two to four or more spiky scales over each eye gives this adder bristling eyebrows, unlike the single
     spike of the Horned Adder. The body is usually grey or blue-grey, less often reddish brown, with four rows of dark,
-    pale-edged blotches. The upper two rows frequently merge into rectangles across the spine. Dark marks on top of the
-    head may form an arrowhead. The tufts and pattern are present at birth. Midbody scales are keeled, in 25–29 rows.
-    Wild adults are mostly 25–35 cm, and the record length belongs to a captive.
+    pale-edged blotches. The upper two rows frequently merge into rectangles across the spine.
+
+
+    Dark marks on top of the head may form an arrowhead. The tufts and pattern are present at birth. Midbody scales are
+    keeled, in 25–29 rows. Wild adults are mostly 25–35 cm, and the record length belongs to a captive.
   habitat: >-
     Rocky hills, gravel plains and sandy scrub along the dry west coast, from southern Namibia through the Richtersveld
-    and Namaqualand to about Graafwater. The Overberg patch on the map probably reflects older records, from a time when
-    the Southern Adder was counted as this species.
+    and Namaqualand to about Graafwater. Old records from the Overberg, shown on the map, almost certainly belong to the
+    Southern Adder, which was once counted as this species.
   behaviour: >-
-    Most active in the cool of dawn and dusk, it basks out of the wind and retreats into rock cracks or rodent holes. It
-    can sidewind and will sometimes settle into sand. When alarmed it hisses hard and strikes with enough force to jerk
-    much of its body forward.
+    On the move at dusk, through warm nights and at dawn, it basks out of the wind and retreats into rock cracks or
+    rodent holes. It can sidewind and will sometimes settle into sand. When alarmed it hisses hard and strikes with
+    enough force to jerk much of its body forward.
   diet: >-
     An ambush hunter, chiefly of lizards. Mice, frogs and small birds are seized when they come within range.
   reproduction: >-
     Late summer or early autumn brings a litter of usually 5–14 live young, 13–16 cm in length.
   venom: >-
     Only a small amount is injected, but it is enough to make a hand or foot very painful and swollen, and tissue around
-    the punctures may die. Few cases have been described. No antivenom is known to cover it, and the polyvalent kind is
-    advised against for horned adders. Have every bite assessed in hospital.
+    the punctures may die. A severe bite can cost a finger or toe. Few cases have been described. No antivenom is known
+    to cover it, and the polyvalent kind is advised against for horned adders. Have every bite assessed in hospital.
 range:
   - [[14.3, -24.9], [15.3, -24.9], [16.0, -25.7], [17.0, -26.1], [17.3, -27.2], [18.3, -27.7], [19.1, -28.3],
      [19.1, -29.3], [18.6, -29.9], [19.1, -30.7], [19.2, -31.7], [19.0, -32.5], [18.5, -32.8], [17.8, -32.4],

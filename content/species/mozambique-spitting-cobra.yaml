@@ -28,9 +28,11 @@ sections:
   identification: >-
     A medium-sized, blunt-headed cobra, slate grey, olive or tawny brown above. Black skin and scale edges make a fine
     net over the body, and the lip scales are outlined in black. When it rears, the underside shows salmon pink or
-    sometimes yellowish, with ragged black bars and blotches across the throat. The young are often a lighter olive-grey
-    with the same throat marks, and can spit from the day they hatch. There are 23–25 rows of smooth scales. With its
-    hood down it is easily taken for a harmless brown snake.
+    sometimes yellowish, with ragged black bars and blotches across the throat.
+
+
+    The young are often a lighter olive-grey with the same throat marks, and can spit from the day they hatch. There are
+    23–25 rows of smooth scales. With its hood down it is easily taken for a harmless brown snake.
   habitat: >-
     Abundant in warm savanna, especially close to water, from southern KwaZulu-Natal through Eswatini and the northern
     provinces to Mozambique, Zimbabwe, eastern and northern Botswana and north-eastern Namibia. It lives in rock cracks,

@@ -22,7 +22,7 @@ scaleTypes: [keeled, rough, granular]
 habitats: [arid_desert, coastal]
 colors: [grey, brown, cream, yellow, red_orange, black]
 patterns: [blotched, spotted, speckled]
-behaviors: [burrows, hisses]
+behaviors: [burrows, hisses, inflates_neck]
 activityTimes: [day, night]
 encounterFrequency: uncommon
 sections:
@@ -37,8 +37,8 @@ sections:
     down the Namaqualand coast towards the Olifants River. Diamond mining has stripped parts of this strip.
   behaviour: >-
     Because nights on this foggy coast are cold it is largely active by day, though it also wanders after dark in the
-    breeding season. It works itself into the sand at the base of a bush and sidewinds over open patches. Birds and
-    other predators take so many that few live for long.
+    breeding season. It works itself into the sand at the base of a bush and sidewinds over open patches. A buried one
+    is very hard to see, so wear shoes on these dunes. Birds and other predators take so many that few live for long.
   diet: >-
     Rain frogs are a favourite. Lizards and very small mammals complete the menu.
   reproduction: >-

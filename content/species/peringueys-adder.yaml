@@ -1,5 +1,5 @@
 commonName: Péringuey's Adder
-altNames: [Sidewinding Adder, Namib Dune Adder, Namib Dwarf Sand Adder]
+altNames: [Sidewinding Adder, Namib Dune Adder, Namib Dwarf Sand Adder, Namibduinadder]
 scientificName: Bitis peringueyi
 synonyms: []
 family: Viperidae
@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: dangerous
 venomType: cytotoxic
 dangerSummary: >-
-  The venom is weak for an adder and mostly causes local pain and swelling, but a bite should still go to hospital.
+  A bite causes pain and swelling and can damage the tissue around it; it is unlikely to kill, but needs a hospital.
 keyFeatures:
   - Eyes set on top of a flat, rounded head
   - Tiny and sand-coloured, with faint spots and no horns
@@ -19,9 +19,9 @@ lengthMaxCm: 33
 headShapes: [distinct_triangular, blunt_rounded, slightly_distinct]
 scaleTypes: [keeled, rough, granular]
 habitats: [arid_desert, coastal]
-colors: [cream, brown, yellow, red_orange, pink, grey]
+colors: [cream, brown, yellow, red_orange, pink, grey, black]
 patterns: [spotted, speckled, plain, blotched]
-behaviors: [burrows, hisses]
+behaviors: [burrows, hisses, inflates_neck]
 activityTimes: [day, night]
 encounterFrequency: uncommon
 sections:
@@ -44,9 +44,9 @@ sections:
   reproduction: >-
     Gives birth in late summer or autumn to between 2 and 10 young, which are only 8–13 cm long.
   venom: >-
-    Reported bites have generally been mild, with soreness and swelling close to the fang marks. None of the available
-    types of antivenom is known to cover it. Reactions differ from person to person and the desert is remote, so head
-    for a hospital instead of waiting to see what develops.
+    Most reported bites have brought pain and swelling close to the fang marks, but skin there can die, and effects on
+    the nerves cannot be ruled out. None of the available types of antivenom is known to cover it. Reactions differ from
+    person to person and the desert is remote, so head for a hospital instead of waiting to see what develops.
 range:
   - [[11.3, -16.8], [12.3, -16.8], [12.6, -18.0], [13.4, -19.1], [14.1, -20.3], [14.4, -21.4], [15.2, -22.4],
      [15.7, -23.6], [16.0, -24.8], [16.1, -26.2], [16.4, -27.4], [16.7, -28.3], [16.1, -28.8], [15.2, -28.0],

@@ -1,5 +1,5 @@
 commonName: Plain Mountain Adder
-altNames: []
+altNames: [Hornless Adder, Ongemerkte Bergadder]
 scientificName: Bitis inornata
 synonyms: [Bitis cornuta inornata]
 family: Viperidae
@@ -19,10 +19,10 @@ lengthMaxCm: 35
 headShapes: [distinct_triangular, blunt_rounded]
 scaleTypes: [keeled, rough]
 habitats: [grassland, rocky]
-colors: [brown, red_orange, yellow, grey, olive]
+colors: [brown, red_orange, yellow, grey, olive, cream]
 patterns: [plain, blotched, speckled]
 behaviors: [hisses, inflates_neck]
-activityTimes: [day]
+activityTimes: [day, night]
 encounterFrequency: rare
 sections:
   identification: >-
@@ -35,9 +35,10 @@ sections:
     Known only from the Sneeuberg and neighbouring heights around Graaff-Reinet, Nieu-Bethesda and Cradock in the
     Eastern Cape. It lives well above the Karoo plains, in stony tussock grassland where snow falls in winter.
   behaviour: >-
-    Even people who search for it seldom find one. It is abroad by day, especially in the early morning and late
-    afternoon, and otherwise keeps to grass clumps and the spaces beneath flat stones. It probably lies dormant through
-    the coldest months. Hissing is its usual warning before a strike.
+    Even people who search for it seldom find one. It is abroad by day, especially in the early morning and around dusk,
+    and otherwise keeps to grass clumps and the spaces beneath flat stones. It probably lies dormant through the coldest
+    months. It may hiss before it strikes, but one lying still among the tussocks is easily trodden on or touched by
+    someone scrambling over rocks.
   diet: >-
     Captives accept lizards and small rodents. In the mountains it is thought to depend on skinks and sand lizards.
   reproduction: >-

@@ -1,5 +1,5 @@
 commonName: Puff Adder
-altNames: [Pofadder, Libululu, iBululu]
+altNames: [Pofadder, Libululu, iBululu, Chiva, Lebolobolo]
 scientificName: Bitis arietans
 synonyms: [Bitis arietans arietans, Bitis lachesis]
 family: Viperidae
@@ -21,7 +21,7 @@ headShapes: [distinct_triangular, blunt_rounded]
 scaleTypes: [keeled, rough]
 habitats: [savanna, grassland, fynbos, arid_desert, rocky, coastal, forest, wetland_aquatic, urban]
 colors: [brown, yellow, black, grey, cream, red_orange, olive]
-patterns: [chevron, banded, blotched, speckled]
+patterns: [chevron, banded, blotched, speckled, striped]
 behaviors: [hisses, inflates_neck, swims, climbs]
 activityTimes: [day, night]
 encounterFrequency: common
@@ -30,8 +30,11 @@ sections:
     A heavy snake with a wide head, a narrow neck and a stubby tail. Dark chevrons with pale edges point backwards along
     the body and turn into bars near the tail, and a pale line joins the eyes. Most are straw, tan, grey or
     orange-brown. In the Cape and the eastern highlands they can be vivid yellow and black, especially the males, while
-    dry-country animals look faded and dusty. Rare individuals are striped. The young carry the full pattern from birth.
-    The strongly keeled scales lie in 29–41 rows. Local adults seldom exceed 1.2 m; the giants come from East Africa.
+    dry-country animals look faded and dusty. Rare individuals are striped.
+
+
+    The young carry the full pattern from birth. The strongly keeled scales lie in 29–41 rows. Local adults seldom
+    exceed 1.2 m; the giants come from East Africa.
   habitat: >-
     Lives almost throughout the region, from fynbos and Karoo to grassland and bushveld, and turns up on farms and at
     the edges of towns. It avoids only the highest peaks, deep forest and bare desert dunes.

@@ -1,5 +1,5 @@
 commonName: Red Adder
-altNames: []
+altNames: [Rooiadder]
 scientificName: Bitis rubida
 synonyms: []
 family: Viperidae
@@ -28,24 +28,28 @@ sections:
   identification: >-
     Not every Red Adder is red. Those on Cederberg sandstone are typically rusty or dull orange with only a shadow of a
     pattern. Farther south and east, in the Karoo, many are grey or brown with clear pairs of dark blotches along the
-    back and smaller spots on the sides. All have a chunky body, rough scales and a triangular head, and the tufts over
-    the eyes are tiny or absent. Juveniles vary in the same way as adults. It was named only in 1997, having long been
-    confused with other dwarf adders.
+    back and smaller spots on the sides.
+
+
+    All have a chunky body, rough scales and a triangular head, and the tufts over the eyes are tiny or absent.
+    Juveniles vary in the same way as adults. It was named only in 1997, having long been confused with other dwarf
+    adders.
   habitat: >-
     Stony slopes and plateaus with dry mountain fynbos or succulent scrub. It is a South African endemic, ranging from
-    the Cederberg to the Roggeveld and Komsberg, and south to the Anysberg and the Little Karoo.
+    the Cederberg to the Roggeveld and Komsberg, and south to the Anysberg, the Swartberg and the Little Karoo, and it
+    just enters the Eastern Cape.
   behaviour: >-
     A retiring snake that tucks itself under rocks and ventures out around sunrise and sunset. Most sightings are of one
     warming itself on a gravel road or a path. It freezes when approached, and turns to huffing and striking if pressed.
   diet: >-
     Feeds mainly on the geckos, skinks and agamas that share its rocks, and now and then on a mouse.
   reproduction: >-
-    Live-bearing, with about 10 young in the litters that have been described. They appear in late summer at a length of
+    Live-bearing, with 3–11 young in most litters and as many as 15 reported. They appear in late summer at a length of
     12–16 cm.
   venom: >-
     Hardly any research has been done on it. A painful local swelling is the expected result of a bite, and no antivenom
     is known to cover the species. The Berg Adder, whose venom can affect breathing, shares some of these mountains and
     is hard for a lay person to rule out, which is one more reason to go directly to hospital.
 range:
-  - [[18.8, -31.9], [19.4, -31.5], [20.2, -31.1], [21.1, -31.2], [21.5, -32.0], [22.0, -32.7], [22.4, -33.3],
+  - [[18.8, -31.9], [19.4, -31.5], [20.2, -31.1], [21.1, -31.2], [21.5, -32.0], [22.0, -32.7], [22.5, -33.15], [23.4, -33.2], [23.4, -33.55],
      [22.3, -33.75], [21.2, -33.95], [20.1, -33.8], [19.4, -33.3], [18.95, -32.6]]

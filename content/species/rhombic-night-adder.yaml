@@ -1,5 +1,5 @@
 commonName: Rhombic Night Adder
-altNames: [Common Night Adder, Night Adder, Gewone Nagadder]
+altNames: [Common Night Adder, Night Adder, Gewone Nagadder, Unomofuthwana]
 scientificName: Causus rhombeatus
 synonyms: []
 family: Viperidae
@@ -8,8 +8,8 @@ inReducedEdition: true
 dangerLevel: dangerous
 venomType: cytotoxic
 dangerSummary: >-
-  Bites cause severe pain and swelling and can make a child seriously ill; go to hospital even though deaths are not
-  expected.
+  Bites cause severe pain and swelling, and one from a large snake could endanger a small child; every bite needs a
+  hospital.
 keyFeatures:
   - One bold, dark V on the head, pointing forwards
   - Dark, pale-edged diamonds along the back
@@ -29,9 +29,12 @@ sections:
   identification: >-
     The best mark is a solid, dark V on top of the head, with its point between the eyes. The body is grey, olive, tan
     or pinkish brown, with a chain of dark rhombic patches, usually outlined in white. In some individuals, mainly in
-    the north, the markings are weak or missing. The young are crisply patterned. It is slimmer and narrower-headed than
-    other adders, with round pupils and velvety, faintly keeled scales in 17–21 rows. The harmless Rhombic Egg-eater
-    mimics it, but is thinner, has slit pupils and carries its main V on the neck.
+    the north, the markings are weak or missing. The young are crisply patterned.
+
+
+    It is slimmer and narrower-headed than other adders, with round pupils and velvety, faintly keeled scales in 17–21
+    rows. The harmless Rhombic Egg-eater mimics it, but is thinner, has slit pupils and carries its main V on the neck.
+    Never move closer to settle the question.
   habitat: >-
     Damp places in the wetter south and east: vleis, stream banks, grassland, forest edges and watered gardens. It
     occurs from about Swellendam through the Eastern Cape, KwaZulu-Natal and the Highveld to Zimbabwe and Mozambique,
@@ -45,9 +48,9 @@ sections:
   reproduction: >-
     A clutch holds 7–26 eggs or so, and a female can lay more than once in a season. The young hatch at 13–16 cm.
   venom: >-
-    Often underestimated, the venom produces acute pain and swelling that can spread well up the limb. Children may
-    become very unwell, and small dogs are sometimes killed. There is no antivenom for it. All bites need a hospital,
-    where the symptoms can be treated and the swelling monitored.
+    Often underestimated, the venom produces acute pain and swelling that can spread well up the limb. Deaths are not
+    expected in adults, but a big snake could put a young child in danger, and small dogs are sometimes killed. There is
+    no antivenom for it. All bites need a hospital, where the symptoms can be treated and the swelling monitored.
 range:
   - [[19.9, -17.4], [23.5, -17.1], [25.2, -17.2], [27.0, -17.0], [28.6, -15.3], [31.0, -15.0], [33.8, -15.4],
      [35.6, -17.0], [37.0, -18.7], [35.5, -20.1], [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4],

@@ -23,7 +23,7 @@ scaleTypes: [keeled, rough]
 habitats: [grassland, wetland_aquatic, fynbos, urban, rocky, coastal, savanna]
 colors: [black, brown, grey, olive, yellow, cream, red_orange]
 patterns: [plain, banded, speckled, spotted, blotched]
-behaviors: [spreads_hood, inflates_neck, spits, hisses, plays_dead, swims]
+behaviors: [spreads_hood, inflates_neck, spits, hisses, plays_dead, swims, climbs]
 activityTimes: [day, night]
 encounterFrequency: common
 sections:
@@ -31,8 +31,11 @@ sections:
     A stocky, cobra-like snake with one to three white or cream bars across a dark throat. On the Highveld it is mostly
     plain or speckled grey, olive, brown or black. In the Cape and KwaZulu-Natal it is often banded in black and yellow,
     orange or cream. Newborns have the throat bars and are frequently banded; those in Gauteng tend to be greyish with a
-    black head. Keeled scales, in 17–19 rows, give it a matt finish. The small, banded form from Zimbabwe was named
-    *Hemachatus nyangensis* in 2023. It has not been seen since the 1980s and may be extinct.
+    black head. Keeled scales, in 17–19 rows, give it a matt finish.
+
+
+    The small, banded form from Zimbabwe was named *Hemachatus nyangensis* in 2023. It has not been seen since the 1980s
+    and may be extinct.
   habitat: >-
     Grassland, vlei margins and fynbos from the south-western Cape through the Eastern Cape, Lesotho, the Free State and
     KwaZulu-Natal to Gauteng, Mpumalanga and western Eswatini, with the Zimbabwean outpost at Nyanga. It is common on

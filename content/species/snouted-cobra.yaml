@@ -29,8 +29,11 @@ sections:
     A powerfully built cobra with a large head and a slightly projecting snout. Most are yellowish grey, brown or
     blue-black, over a yellow belly blotched with darker colour. The banded form, more often male, is blackish with
     about 7–11 yellow or cream bands, each roughly half as wide as the dark gaps. These bands develop only as the snake
-    grows. Juveniles are dull yellow or olive with a conspicuous dark bar on the throat. The scales are smooth and
-    usually in 19 rows. Older books call it the Egyptian Cobra, now regarded as a separate species from farther north.
+    grows.
+
+
+    Juveniles are dull yellow or olive with a conspicuous dark bar on the throat. The scales are smooth and usually in
+    19 rows. Older books call it the Egyptian Cobra, now regarded as a separate species from farther north.
   habitat: >-
     Bushveld and Lowveld from northern KwaZulu-Natal and Eswatini to Mpumalanga, northern Gauteng, North West and
     Limpopo, and on into eastern Botswana, Zimbabwe and Mozambique. It is often found on farms and plots.

@@ -29,8 +29,11 @@ sections:
     A stubby little snake with a distinctly turned-up nose. It is light brown, grey, or pinkish to mauve, often with a
     darker band along the spine on which lie dark diamond-shaped or crescent blotches. Slanting dark bars mark the
     flanks, and a bold V points forward between the eyes. The pupils are round and the head is only a little wider than
-    the neck. Hatchlings are patterned the same way, often with a glossy dark belly. The soft, weakly keeled scales are
-    usually in 17 rows. The harmless Rhombic Egg-eater is much more slender and has a rounded snout.
+    the neck.
+
+
+    Hatchlings are patterned the same way, often with a glossy dark belly. The soft, weakly keeled scales are usually in
+    17 rows. The harmless Rhombic Egg-eater is much more slender and has a rounded snout.
   habitat: >-
     Warm savanna and coastal bush, often around rocky outcrops or damp hollows. It extends from KwaZulu-Natal through
     Eswatini, the Lowveld and Limpopo into Mozambique, most of Zimbabwe and the eastern edge of Botswana.

@@ -1,5 +1,5 @@
 commonName: Southern Adder
-altNames: []
+altNames: [Suidelike Adder]
 scientificName: Bitis armata
 synonyms: [Vipera armata]
 family: Viperidae
@@ -19,18 +19,21 @@ lengthMaxCm: 41
 headShapes: [distinct_triangular, blunt_rounded]
 scaleTypes: [keeled, rough]
 habitats: [fynbos, coastal, rocky]
-colors: [grey, brown, black, cream]
+colors: [grey, brown, black, cream, pink, red_orange]
 patterns: [blotched, spotted, banded, speckled]
 behaviors: [hisses, inflates_neck, climbs]
 activityTimes: [day, night]
 encounterFrequency: rare
 sections:
   identification: >-
-    A dwarf adder the colour of weathered limestone, from pale ash to dark grey or grey-brown. Two rows of angular, dark
-    blotches lie side by side along the spine and may join into crossbars, with a further row low on each side. The wide
-    head has a dark mark on the crown and a small clump of pointed scales above each eye, shorter than those of the
-    Many-horned Adder. The underside is dirty white with dark flecks. Newborns already show the adult markings. Few grow
-    much beyond 28 cm.
+    A dwarf adder the colour of weathered limestone, from pale ash to dark grey or grey-brown, sometimes with a pink
+    undertone. Two rows of dark brown or orange-brown blotches lie side by side along the spine and may join into
+    crossbars, with a further row low on each side.
+
+
+    The wide head has a dark mark on the crown and a small clump of pointed scales above each eye, shorter than those of
+    the Many-horned Adder. The underside is dirty white with dark flecks. Newborns already show the adult markings. Few
+    grow much beyond 28 cm.
   habitat: >-
     Confined to low coastal fynbos in the south-western Cape, usually where limestone breaks through the sand. One
     population lives around Langebaan and another along the Overberg coast to about De Hoop. It appears to have died out

@@ -1,6 +1,6 @@
 commonName: Southern Vine Snake
 altNames: [Southern Twig Snake, Twig Snake, Savanna Vine Snake, Bird Snake, Oates' Vine Snake, Oates' Twig Snake,
-  Voëlslang, Savannevoëlslang, Ukhokhothi, Lununkhu]
+  Voëlslang, Savannevoëlslang, Ukhokhothi, Lununkhu, Vine Snake]
 scientificName: Thelotornis capensis
 synonyms: [Thelotornis oatesi, Thelotornis capensis oatesii, Thelotornis capensis capensis, Thelotornis kirtlandii capensis]
 family: Colubridae
@@ -22,7 +22,7 @@ lengthMaxCm: 170
 headShapes: [pointed_snout, slightly_distinct, distinct_triangular]
 scaleTypes: [keeled, rough, smooth]
 habitats: [savanna, forest, coastal, urban]
-colors: [grey, brown, green, olive, pink, cream, black]
+colors: [grey, brown, green, olive, pink, cream, black, red_orange]
 patterns: [speckled, blotched, banded, plain]
 behaviors: [climbs, inflates_neck]
 activityTimes: [day]

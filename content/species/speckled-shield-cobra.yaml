@@ -29,9 +29,12 @@ sections:
   identification: >-
     The nose is covered by a single broad scale like a bulldozer blade. The stocky body is salmon, buff, orange-brown or
     grey-brown, flecked with darker colour. Head and neck are largely black, with a white band or patch on the throat
-    that shows when the snake rears. Western animals have small or indistinct blotches. Those of the Lowveld are more
-    heavily blotched, and the Mozambican form is the biggest and most boldly marked. Juveniles tend to have more white
-    on the head. The scales, in 21–25 rows, are smooth in front and become keeled and knobbly towards the tail.
+    that shows when the snake rears.
+
+
+    Western animals have small or indistinct blotches. Those of the Lowveld are more heavily blotched, and the
+    Mozambican form is the biggest and most boldly marked. Juveniles tend to have more white on the head. The scales, in
+    21–25 rows, are smooth in front and become keeled and knobbly towards the tail. Most adults are only 25–40 cm long.
   habitat: >-
     Sandy savanna and mopane veld in a wide belt from central Namibia across Botswana to western and southern Zimbabwe,
     the northern provinces of South Africa, eastern Eswatini and southern Mozambique.

@@ -30,8 +30,11 @@ sections:
     The largest local garter snake is fairly stout, with a more pointed snout than the others. Juveniles have a pale
     head and broad bands of chocolate or black alternating with cream or pink. In KwaZulu-Natal's interior the adults
     keep narrow, light-edged bands. Adults of the Highveld, Kalahari, coastal and long-tailed northern races mostly lose
-    them, becoming slate grey, purplish brown or black, often with a pinkish or reddish flush low on the sides. The
-    belly is cream to pinkish. The 13 rows of scales are smooth. A plain adult can pass for a harmless burrowing snake.
+    them, becoming slate grey, purplish brown or black, often with a pinkish or reddish flush low on the sides.
+
+
+    The belly is cream to pinkish. The 13 rows of scales are smooth. The long-tailed race is the biggest, with reports
+    of well over a metre. A plain adult can pass for a harmless burrowing snake.
   habitat: >-
     Its five subspecies span coastal forest, high grassland, bushveld and Kalahari sand. Together they reach from
     KwaZulu-Natal and southern Mozambique across Eswatini and the South African interior to south-eastern Zimbabwe,
@@ -39,7 +42,7 @@ sections:
   behaviour: >-
     Days are spent in disused termite mounds, beneath stones or buried in leaf litter and sand. It is a sluggish night
     wanderer, most often seen after rain. Under threat it may inflate, hiss softly and thrash about, but it never
-    spreads a true hood.
+    spreads a true hood. Its slowness is no reason to go near it.
   diet: >-
     A varied feeder on snakes, burrowing lizards, rain frogs and small mammals.
   reproduction: >-

@@ -31,8 +31,11 @@ sections:
     The region's only sea snake is flattened from side to side and ends in an oar-like tail, which is pale with black
     spots or bars. Typically a black or dark brown back meets a yellow or light brown underside in a clean line. In some
     the dark stripe is narrow, wavy or broken into saddles, and a few are nearly all yellow. The young are especially
-    bright. The small scales fit together like tiles, in 49–67 rows. Snake eels, often mistaken for it, have gill
-    openings and usually fins, and lack visible scales.
+    bright.
+
+
+    The small scales fit together like tiles, in 49–67 rows. Snake eels, often mistaken for it, have gill openings and
+    usually fins, and lack visible scales.
   habitat: >-
     An animal of the warm, open Indian and Pacific Oceans. The Agulhas Current carries it down past Mozambique,
     KwaZulu-Natal and the Eastern Cape, and as far as False Bay. Strays have reached Namibia, but it cannot live for

@@ -1,5 +1,5 @@
 commonName: Zambezi Garter Snake
-altNames: [Boulenger's Garter Snake, Zambesi-kousbandslang]
+altNames: [Boulenger's Garter Snake, Zambesikousbandslang]
 scientificName: Elapsoidea boulengeri
 synonyms: [Elapsoidea semiannulata boulengeri]
 family: Elapidae
@@ -19,19 +19,22 @@ lengthAvgCm: 50
 lengthMaxCm: 77
 headShapes: [indistinct, blunt_rounded, slightly_distinct]
 scaleTypes: [smooth, glossy_overlapping]
-habitats: [savanna, grassland, wetland_aquatic, coastal]
+habitats: [savanna, grassland, wetland_aquatic, coastal, forest]
 colors: [black, grey, brown, cream, yellow]
 patterns: [banded, plain]
 behaviors: [burrows, inflates_neck]
-activityTimes: [night]
+activityTimes: [day, night]
 encounterFrequency: uncommon
 sections:
   identification: >-
     This snake changes completely as it grows. A juvenile has a whitish head and a black or chocolate body crossed by
     white or pale yellow bands, much narrower than the dark spaces between them. Each band then darkens from the middle,
     leaving a pair of fine white lines, and these may vanish too. Old adults are plain blackish, with a grey or brown
-    belly and a pale throat. The snout is rounded, and the shiny scales are in 13 rows. Dark adults are easily confused
-    with stiletto, wolf and purple-glossed snakes.
+    belly and a pale throat.
+
+
+    The snout is rounded, and the shiny scales are in 13 rows. Dark adults are easily confused with stiletto, wolf and
+    purple-glossed snakes, and telling them apart is not worth the risk of going close.
   habitat: >-
     Moist savanna and river floodplains, from northern KwaZulu-Natal and Eswatini through the Lowveld and Limpopo to
     Mozambique, Zimbabwe, northern and eastern Botswana and Namibia's Zambezi Region.
@@ -46,8 +49,8 @@ sections:
   venom: >-
     African garter snakes have fixed front fangs and are unrelated to the harmless American snakes of the same name. The
     few bites recorded for this one caused pain, swelling and, in some cases, a blocked nose, and passed without lasting
-    harm. Effects on the nerves remain possible. With no antivenom known to cover it, the right course is observation in
-    hospital.
+    harm, but they are too few to rely on. Effects on the nerves remain possible. With no antivenom known to cover it,
+    the right course is observation in hospital.
 range:
   - [[22.9, -17.4], [25.0, -17.1], [27.0, -16.8], [28.6, -15.3], [31.0, -15.0], [33.8, -15.4], [35.6, -17.0],
      [37.0, -18.7], [35.5, -20.1], [35.1, -20.9], [33.9, -21.5], [32.8, -22.3], [32.7, -23.8], [33.5, -25.2],

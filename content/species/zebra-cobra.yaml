@@ -30,13 +30,17 @@ sections:
   identification: >-
     Two very different-looking snakes share this account. The true Zebra Cobra is whitish, grey, pinkish or light brown,
     ringed with dozens of narrow black bands, and has a dark head and a black throat. Its young are sharply barred,
-    while old adults can be dusky enough to blur the pattern. The Black Spitting Cobra, subspecies *woodi*, is solid
-    black as an adult, with a dark grey or black belly, and is grey with a black head and neck when young. Intermediates
-    occur where the two meet. Both have smooth scales. A black Mole Snake has a more pointed head and no hood.
+    while old adults can be dusky enough to blur the pattern.
+
+
+    The Black Spitting Cobra, subspecies *woodi*, is solid black as an adult, with a dark grey or black belly, and is
+    grey with a black head and neck when young. Intermediates occur where the two meet. Both have smooth scales. With
+    its hood down, the black form is easily taken for a Mole Snake, which has a more pointed head.
   habitat: >-
     The banded form lives in central and northern Namibia and is a frequent visitor to homes in Windhoek and other
-    towns. The black form inhabits rocky country and dry riverbeds from southern Namibia through the Northern Cape to
-    the Cederberg and nearby mountains.
+    towns. The black form inhabits rocky country and dry riverbeds from southern Namibia through the Northern Cape, as
+    far east as Tswalu and Prieska, to the Cederberg. It occasionally turns up around Paarl and on the northern edge of
+    Cape Town.
   behaviour: >-
     Zebra Cobras roam chiefly at night, climb well and come indoors, where they sometimes bite sleeping people. Black
     Spitting Cobras are more often abroad in daylight and are wary and quick to vanish. Either will spray venom at the
@@ -52,6 +56,6 @@ sections:
     is vital. Sprayed eyes need first aid on the spot and then a doctor.
 range:
   - [[11.3, -16.8], [14.5, -16.9], [17.4, -17.0], [18.2, -18.6], [19.4, -19.9], [20.1, -21.0], [20.0, -22.9],
-     [19.4, -24.5], [20.1, -25.8], [21.6, -26.7], [22.2, -28.2], [23.0, -29.6], [22.9, -30.5], [21.6, -31.2],
-     [20.9, -32.4], [20.0, -33.2], [19.0, -33.4], [18.4, -32.7], [17.6, -31.7], [16.1, -29.0], [14.9, -27.0],
-     [14.4, -24.5], [13.9, -22.5], [12.4, -19.8], [11.3, -18.2]]
+     [19.4, -24.5], [20.1, -25.8], [22.6, -26.7], [22.9, -28.3], [23.1, -29.6], [22.9, -30.5], [21.6, -31.2],
+     [20.9, -32.4], [20.0, -33.2], [19.1, -33.9], [18.4, -33.95], [18.3, -32.7], [17.6, -31.7], [16.1, -29.0],
+     [14.9, -27.0], [14.4, -24.5], [13.9, -22.5], [12.4, -19.8], [11.3, -18.2]]
