@@ -1,5 +1,5 @@
 commonName: Barotse Water Snake
-altNames: [Barotse Herald Snake]
+altNames: []
 scientificName: Crotaphopeltis barotseensis
 synonyms: []
 family: Colubridae
@@ -27,8 +27,8 @@ sections:
   identification: >-
     A fairly slender relative of the Herald Snake, without that species' black temples, coloured lips or white flecks.
     Both adults and young are an even grey-brown, paler beneath, and dark scale edges may give a faint netted look. The
-    polished scales form 17 rows at midbody, and the eyes have cat-like pupils. Young cobras, which are also plain and
-    swim well, live in the same swamps.
+    polished scales form 17 rows at midbody, and the eyes have cat-like pupils. Young cobras, which are dangerous, are
+    also plain, swim well and live in the same swamps.
   habitat: >-
     Papyrus beds and permanently flooded channels of the Okavango Delta and the Chobe system in northern Botswana,
     continuing up the Zambezi to the Barotse floodplain of Zambia.

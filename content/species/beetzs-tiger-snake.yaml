@@ -27,15 +27,17 @@ sections:
   identification: >-
     From hatching onwards this slim snake is the colour of sand, buff to dull orange, with a row of rounded blackish
     blotches on the back and often smaller spots on the sides. A dark dot usually sits on top of the broad head. The
-    belly is pinkish tan. It has 21 scale rows, two more than other tiger snakes here. Dwarf adders of the same rocks
-    have similar colours and slit pupils, but are short, fat and rough-scaled.
+    belly is pinkish tan. It has 21 scale rows, two more than other tiger snakes here. The dangerous dwarf adders of the
+    same rocks have similar colours and slit pupils, but are short, fat and rough-scaled.
   habitat: Koppies and stony ridges in the Karoo, Namaqualand, Bushmanland and southern Namibia.
   behaviour: >-
     Narrow crevices hide it from the heat, and it is seen mainly on roads on warm nights. It clambers over rock faces
     and into low bushes. If confronted, it pulls its neck into an S and strikes with vigour.
   diet: It feeds on lizards, picking off geckos in the open and pulling sleeping skinks from cracks.
   reproduction: Three to five elongated eggs are laid in summer, giving young of 17–19 cm.
-  venom: It is back-fanged, with a weak venom. Bites are unusual and their effects are minor and local.
+  venom: >-
+    It is back-fanged, with a weak venom. Bites are unusual and their effects are minor and local, but go to hospital if
+    there is any chance that the snake was an adder.
 range:
   - [[17.2, -23.5], [16.4, -24.7], [15.3, -25.7], [15.3, -27.0], [16.5, -28.6], [17.6, -30.6], [18.8, -32.3], [20.6, -33.3],
     [22.4, -33.3], [24.0, -32.3], [25.0, -31.0], [24.8, -30.0], [23.0, -29.0], [21.2, -27.3], [19.3, -26.2], [19.4, -23.7]]

@@ -29,8 +29,10 @@ sections:
     The flattened head tapers to a point like a pen nib, with minute eyes and the mouth set well back underneath. Colour
     is a poor guide in young and old alike. One form has a broad purple-black stripe between yellow or white sides,
     another is pale with paired dark blotches, a third is brown or grey with light-edged scales, and some are wholly
-    black. The belly is usually white. The very thin body has 17 smooth scale rows. Black and dark-backed individuals
-    are easily confused with stiletto snakes.
+    black. The belly is usually white. The very thin body has 17 smooth scale rows.
+
+
+    Black and dark-backed individuals are easily confused with stiletto snakes.
   habitat: >-
     Deep sand in Namibia, Botswana and Zimbabwe, south to the Northern Cape and western Free State, and east through
     Limpopo to Mozambique and northern KwaZulu-Natal.
@@ -41,8 +43,8 @@ sections:
   reproduction: >-
     Two to four long eggs are left in damp sand, and hatch into young of about 20 cm.
   venom: >-
-    The rear fangs carry a venom with no recorded serious effect on people. A sharp, painful jab from a snake of this
-    appearance may have come from a stiletto snake's fang and needs a hospital.
+    The rear fangs carry a venom with no recorded serious effect on people. The Beaked Stiletto Snake also has a digging
+    snout, so any bite from a snake of this appearance needs a hospital.
 range:
   - [[13.1, -17.0], [18.5, -17.0], [18.4, -19.0], [18.3, -20.6], [19.3, -21.4], [21.1, -20.7], [22.6, -19.5],
      [24.4, -19.6], [25.5, -21.0], [28.8, -21.1], [30.0, -21.6], [32.5, -20.9], [34.1, -18.7], [35.5, -18.6],

@@ -27,9 +27,12 @@ encounterFrequency: rare
 sections:
   identification: >-
     Two thin yellow or whitish bars across the neck are the only markings on this slim, blue-grey to black snake. They
-    are clear in the young but can be dull in old animals. The chin is pale and the belly grey, and there are 15 rows of
-    smooth scales at midbody. Its tail is longer and more tapering than a stiletto snake's. Where the collars are faint
-    or hidden, assume that you are looking at the stiletto.
+    are clear in the young but can be dull in old animals. The chin is pale, the belly grey and the body smooth, with 15
+    scale rows. Its tail is longer and more tapering than a stiletto snake's. Where the collars are faint or hidden,
+    assume that you are looking at the stiletto.
+
+
+    Young garter snakes, which are dangerous too, carry pale bands down the whole body.
   habitat: >-
     Prefers places with high rainfall, in evergreen forest and moist woodland in eastern and north-eastern Zimbabwe and
     central Mozambique.

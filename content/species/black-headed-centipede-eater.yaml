@@ -32,8 +32,8 @@ sections:
     of their parents. The snout is rounded and the smooth scales are in 15 rows at midbody.
 
 
-    Be careful with any small snake that is dark along its whole length, since that could be a stiletto snake. Young
-    rinkhals and cobras can also have dark heads or throat bands.
+    Be careful with any small snake that is dark along its whole length, since that could be a stiletto snake. A young
+    Rinkhals or cobra can also have a dark head or throat bands.
   habitat: >-
     Common in highveld grassland, bushveld and coastal bush over the eastern half of the region, from the Eastern Cape
     north to the Zambezi, and west through eastern and northern Botswana to northern Namibia. Disused termite mounds are
@@ -48,8 +48,8 @@ sections:
     Lays 2–4 long, narrow eggs in summer, and sometimes up to six. The hatchlings are only about 8–12 cm long.
   venom: >-
     The venom quickly overcomes a centipede, but the fangs are so small and set so far back that they seldom break human
-    skin. No serious effects are known. Marked pain or swelling after a bite suggests a different snake, and means going
-    to hospital.
+    skin. No serious effects are known. Small snakes are easily misidentified, so pain, swelling or any doubt about the
+    species after a bite means a trip to hospital.
 range:
   - [[12.2, -16.8], [18.5, -16.9], [24.5, -17.0], [27.0, -17.2], [28.5, -15.3], [33.0, -15.1], [35.5, -16.8],
      [36.9, -18.7], [35.4, -20.2], [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.3], [31.5, -30.1],

@@ -21,18 +21,23 @@ headShapes: [slightly_distinct, pointed_snout, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [arid_desert, fynbos, savanna, grassland, coastal, rocky]
 colors: [brown, yellow, cream, grey, olive, black, red_orange]
-patterns: [striped, speckled, spotted]
+patterns: [striped, speckled, spotted, plain]
 behaviors: [climbs]
 activityTimes: [day]
 encounterFrequency: common
 sections:
   identification: >-
     A large-eyed, long-tailed snake with 17 rows of smooth scales at midbody. Three regional forms were once treated as
-    species, but proved to be genetically one. The south-western Cape form is dark brown, with a thin yellow spinal
-    line, a yellow stripe on each side and pale bars across the back of the head. The Namib form, *Psammophis
-    namibensis*, grows longest; it has a spotted or barred head, and its dark back is often broken up by pale dots. The
-    Kalahari form, *Psammophis trinasalis*, is lighter or redder, with a pale line that forks on the crown. The belly is
-    whitish, often with a grey or yellowish central band. Juveniles resemble the local adults.
+    species, but proved to be genetically one.
+
+
+    The south-western Cape form is dark brown, with a thin yellow spinal line, a yellow stripe on each side and pale
+    bars across the back of the head. The Namib form, *Psammophis namibensis*, grows longest; it has a spotted or barred
+    head, and its dark back is often broken up by pale dots. The Kalahari form, *Psammophis trinasalis*, is lighter or
+    redder, with a pale line that forks on the crown.
+
+
+    The belly is whitish, often with a grey or yellowish central band. Juveniles resemble the local adults.
   habitat: >-
     Sandy ground throughout the dry west: coastal fynbos and strandveld north of Cape Town, Namaqualand, the Namib, and
     the Kalahari of Namibia and Botswana, extending east into the Free State, North West and Limpopo. Near Cape Town,
@@ -49,7 +54,7 @@ sections:
   venom: >-
     The fangs are set well back, so the snake has to chew to inject much. Pain and swelling near the bite may follow and
     can last some days; swelling that spreads should be seen by a doctor. The Cape Cobra hunts the same ground by day,
-    and never has lengthwise stripes.
+    and never has lengthwise stripes. If the snake was not seen clearly, treat a bite as an emergency.
 range:
   - [[11.3, -16.8], [14.2, -17.0], [16.4, -18.3], [19.8, -19.2], [23.7, -19.1], [25.2, -21.2], [25.8, -24.2],
      [27.8, -24.1], [29.7, -21.8], [31.3, -21.8], [32.0, -23.3], [31.0, -25.3], [29.7, -26.8], [27.5, -28.6],

@@ -33,7 +33,7 @@ sections:
     midbody.
 
 
-    Males and youngsters match Bibron's stiletto snake in size as well as colour. This species has a blunter tail,
+    Males and youngsters match Bibron's Stiletto Snake in size as well as colour. This species has a blunter tail,
     without a spike, but do not go close enough to check.
   habitat: >-
     Savanna and dry forest on soft soil, from KwaZulu-Natal, Eswatini and the northern provinces of South Africa through

@@ -41,8 +41,7 @@ sections:
   reproduction: >-
     It lays eggs; the scant records are of four and six.
   venom: >-
-    Two large, grooved teeth sit at the back of each upper jaw. The venom is unstudied, so its type is an assumption
-    based on the local swelling that most small back-fanged snakes cause. A dark snake in these mountains is far more
-    likely to be a Rinkhals, which is dangerous and spits.
+    Two large, grooved teeth sit at the back of each upper jaw. Nobody has studied the venom, so have a doctor see any
+    bite. A dark snake in these mountains is far more likely to be a Rinkhals, which is dangerous and spits.
 range:
   - [[28.8, -28.6], [29.3, -28.7], [29.7, -29.3], [29.4, -29.9], [29.1, -30.2], [28.8, -29.9], [29.1, -29.3]]

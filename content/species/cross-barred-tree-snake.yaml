@@ -1,5 +1,5 @@
 commonName: Cross-barred Tree Snake
-altNames: [Broadley's Tree Snake]
+altNames: [Dwarsgestreepte slang]
 scientificName: Dipsadoboa flavida
 synonyms: [Dipsadoboa flavida broadleyi, Dipsadoboa aulica flavida, Chamaetortus aulicus flavidus]
 family: Colubridae
@@ -26,12 +26,15 @@ encounterFrequency: rare
 sections:
   identification: >-
     Yellower and usually smaller than the Marbled Tree Snake, with a closely spaced series of reddish-brown blotches
-    that leave pale bars across the back. The pattern is sharpest in the young and blurs towards the tail in adults. The
-    head is mottled yellow and brown, and a brown line passes through the eye to the corner of the jaw. Its pale tongue
-    has a dark band near the fork.
+    that leave pale bars across the back. In the young every blotch stands apart, whereas in adults those on the rear of
+    the body run together. The head is mottled yellow and brown, and a brown line passes through the eye to the corner
+    of the jaw. The tongue is white-tipped, and the smooth scales form 17 rows.
+
+
+    Vine snakes and young Boomslangs, both highly venomous, are also thin, mottled climbers.
   habitat: >-
-    Coastal thicket, palms, bamboo and waterside vegetation in Mozambique, south to about Maputo Bay. Records from this
-    region are few and scattered, so the map is uncertain; it is better known in Malawi, Tanzania and Kenya.
+    Lowland forest, thicket and waterside bamboo. There are isolated records from central Mozambique and from around
+    Maputo Bay, so the map shows only where it might be found. It is better known in Malawi, Tanzania and Kenya.
   behaviour: >-
     It wedges itself into hollow stems or leaf bases for the day and clambers about low vegetation at night, often above
     pools where frogs call. It may strike when uncovered.

@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: cytotoxic
 dangerSummary: >-
-  Mildly venomous and slow to bite; slight redness or swelling is the most to be expected.
+  A bite usually brings only slight redness or swelling. Beware of unstriped ones, which may really be young cobras.
 keyFeatures:
   - Broad, black-edged brown stripe down the back
   - Dark bars on the nape that form a cross
@@ -19,10 +19,10 @@ lengthAvgCm: 50
 lengthMaxCm: 82
 headShapes: [slightly_distinct, indistinct, blunt_rounded]
 scaleTypes: [smooth]
-habitats: [fynbos, grassland, rocky, coastal, urban]
+habitats: [fynbos, grassland, rocky, coastal, urban, savanna, forest]
 colors: [brown, grey, olive, cream, yellow, red_orange, black]
 patterns: [striped, plain]
-behaviors: [climbs]
+behaviors: [climbs, plays_dead]
 activityTimes: [day]
 encounterFrequency: common
 sections:
@@ -30,9 +30,12 @@ sections:
     Shorter and less whip-like than most of its relatives. The body is silvery grey to olive-brown, with a wide,
     dark-bordered brown stripe along the spine and another on each side, underlined in white. Where the central stripe
     reaches the neck it meets one or two dark bars, making the cross for which the snake is named. Cream bars mark the
-    sides of the head. The underside is yellow or orange, often with a dusky streak near each edge. Some individuals
-    lack the stripes and cross altogether and are plain olive or grey. Hatchlings look much like the adults. Midbody
-    scales are smooth and in 15 rows.
+    sides of the head.
+
+
+    The underside is yellow or orange, often with a dusky streak near each edge. Some individuals lack the stripes and
+    cross altogether and are plain olive, grey or reddish brown. Hatchlings look much like the adults. Midbody scales
+    are smooth and in 15 rows.
   habitat: >-
     A snake of cool, open country: fynbos from Namaqualand around the Cape coast, and grassland through the Eastern
     Cape, Lesotho, the Free State and inland KwaZulu-Natal to the Highveld, Eswatini and the Limpopo escarpment. An
@@ -40,16 +43,16 @@ sections:
   behaviour: >-
     Hikers often glimpse it sunning on a footpath before it darts into the nearest tussock or restio clump. It hunts
     through low vegetation during the day and spends nights and cold spells under a stone or in an old termite mound.
-    When caught it thrashes wildly, but seldom uses its teeth.
+    One that cannot escape may wind itself into a tight coil with its head hidden, and shamming death has been recorded.
   diet: >-
     Lizards make up about four-fifths of its meals, chiefly skinks and geckos. Frogs and small snakes account for most
     of the rest.
   reproduction: >-
     Clutches of 3–13 eggs are laid in early to middle summer. The young measure 18–20 cm when they emerge.
   venom: >-
-    Its venom, delivered by small rear fangs, works on lizards and has very little effect on a person. Medical advice is
-    sensible if a bite produces anything beyond local soreness. Young Cape Cobras live in the same fynbos and are just
-    as slim and quick, so be careful of any unstriped snake.
+    Its venom, delivered by small rear fangs, works on lizards and has very little effect on a person. Young Cape Cobras
+    live in the same fynbos and are just as slim and quick. Keep away from any unstriped snake, and go straight to
+    hospital if one bites.
 range:
   - [[29.7, -22.7], [30.8, -22.7], [30.9, -24.6], [31.6, -26.8], [31.3, -28.8], [31.0, -30.6], [30.3, -31.6],
      [28.2, -33.4], [25.8, -34.5], [22.0, -34.7], [20.0, -35.3], [18.0, -34.7], [17.4, -33.0], [17.7, -31.8],

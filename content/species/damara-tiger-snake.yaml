@@ -27,17 +27,19 @@ sections:
   identification: >-
     Named only in 2013, this species was previously confused with Beetz's Tiger Snake. It is a variable orange, brick or
     sandy brown, with irregular dark blotches or bars that are strongest at the front and may be mixed with pale flecks.
-    The crown often bears a dark mark. The body scales are smooth, in 19 rows. Juveniles, so far as they are known, look
-    like adults. The wide head can suggest a Horned Adder, a much stouter snake.
+    The smooth body scales are in 19 rows, against 21 in Beetz's. Juveniles, so far as they are known, look like adults.
+    The wide head can suggest a Horned Adder, which is much stouter and is dangerous.
   habitat: >-
     Rocky ground and sparse scrub along the inner edge of the Namib, from west of Windhoek through Damaraland to the
     Kaokoveld and into Angola.
   behaviour: >-
-    Few people have watched it alive. It emerges at night, travels both on the ground and through shrubs, and presumably
+    Its habits have had little study. It emerges at night, travels both on the ground and through shrubs, and presumably
     spends the day among stones.
   diet: Lizards, probably mostly the geckos that abound in its habitat.
   reproduction: Eggs are laid, but their number and the size of the hatchlings are not well recorded.
-  venom: The venom has not been investigated. Bites by its nearest relatives produce only brief soreness.
+  venom: >-
+    The venom has not been investigated. Bites by its nearest relatives produce only brief soreness, but one from a
+    blotched snake that you cannot name for certain needs a hospital.
 range:
-  - [[11.8, -16.8], [12.1, -18.4], [13.6, -20.0], [14.4, -21.4], [14.7, -22.6], [16.1, -23.5], [16.9, -23.3], [16.4, -21.7],
+  - [[11.8, -16.8], [12.1, -18.4], [13.9, -19.9], [14.6, -21.4], [14.7, -22.6], [16.1, -23.5], [16.9, -23.3], [16.4, -21.7],
     [15.4, -20.1], [13.9, -18.9], [13.0, -16.8]]

@@ -30,7 +30,7 @@ sections:
     The ground colour tends to match the local soil, and may be buff, grey, pinkish or reddish brown. Three to five rows
     of dark, sometimes pale-centred spots run down the body, and those on the back can merge into short crossbars. A
     dark V marks the nape and a streak passes through the large, round-pupilled eye. The snout ends in a small beak.
-    Hatchlings are patterned in the same way. The scales are smooth, in 17 rows at midbody.
+    Hatchlings are patterned in the same way. Unlike an adder, it has smooth scales, of which there are 17 rows.
   habitat: >-
     Sandy and stony flats and dry riverbeds in the Karoo, Namaqualand and the southern Kalahari, and north through the
     western half of Namibia.

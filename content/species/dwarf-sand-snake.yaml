@@ -1,5 +1,5 @@
 commonName: Dwarf Sand Snake
-altNames: [Dwarf Whip Snake, Pygmy Sand Snake, Dwergsandslang]
+altNames: [Dwarf Whip Snake, Pygmy Sand Snake, Dwergsandslang, Dwergsweepslang]
 scientificName: Psammophis angolensis
 synonyms: []
 family: Psammophiidae
@@ -42,7 +42,7 @@ sections:
   reproduction: >-
     A female lays 3–5 elongated eggs, sometimes only two. The young start life at 14–15 cm.
   venom: >-
-    It has minute back fangs and rarely tries to use them on people. The venom is of no known medical consequence.
+    Its back fangs are minute, and the venom that they carry is of no known medical consequence to people.
 range:
   - [[15.2, -17.0], [18.5, -17.0], [21.0, -17.5], [24.5, -17.1], [26.8, -17.5], [28.4, -16.0], [30.2, -15.2],
      [33.4, -15.2], [35.5, -17.0], [36.8, -18.8], [35.4, -20.4], [35.5, -22.0], [34.2, -23.1], [32.7, -24.0],

@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: cytotoxic
 dangerSummary: >-
-  It seldom bites, and its very mild venom is not known to have harmed anyone.
+  Its very mild venom is not known to have harmed anyone, but the deadly vine snakes are also grey and twig-like.
 keyFeatures:
   - Small, thin and grey like tree bark
   - Dark stripe or zigzag down the back
@@ -20,8 +20,8 @@ lengthMaxCm: 50
 headShapes: [slightly_distinct, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [savanna, forest]
-colors: [grey, brown, black, red_orange, pink, cream]
-patterns: [striped, chevron, spotted, blotched, speckled]
+colors: [grey, brown, black, red_orange, pink, cream, yellow]
+patterns: [striped, chevron, spotted, blotched, speckled, banded]
 behaviors: [climbs]
 activityTimes: [day]
 encounterFrequency: uncommon

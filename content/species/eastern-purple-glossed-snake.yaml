@@ -23,7 +23,7 @@ habitats: [savanna, forest, grassland, coastal, rocky]
 colors: [black, brown, grey, cream, yellow]
 patterns: [plain, striped]
 behaviors: [burrows]
-activityTimes: [night]
+activityTimes: [day, night]
 encounterFrequency: rare
 sections:
   identification: >-

@@ -7,7 +7,9 @@ taxonKey: '28447'
 inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: cytotoxic
-dangerSummary: Strikes freely, but its mild venom has little effect on people. It is no relation of Australia's deadly tiger snakes.
+dangerSummary: >-
+  Strikes freely, but its mild venom has little effect on people. It shares only a name with Australia's deadly tiger
+  snakes.
 keyFeatures:
   - Orange or salmon body with black blotches along the back
   - Flat, unmarked head much wider than the neck
@@ -19,7 +21,7 @@ headShapes: [distinct_triangular, slightly_distinct, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [savanna, rocky, forest, arid_desert, coastal, urban]
 colors: [red_orange, yellow, pink, brown, black]
-patterns: [blotched, banded, spotted]
+patterns: [blotched, banded, spotted, speckled]
 behaviors: [climbs, hisses]
 activityTimes: [night]
 encounterFrequency: uncommon
@@ -27,8 +29,8 @@ sections:
   identification: >-
     A slender, eye-catching snake in orange, salmon pink or dull yellow, with about 20–50 black or dark brown saddles
     from the nape to the tail. The belly is a plain, paler shade, and the smooth scales form 19 rows. Snakes from
-    Namibia and the Northern Cape, known as the Western Tiger Snake, have smaller and more numerous blotches. Hatchlings
-    are as boldly marked as adults.
+    Namibia and the Northern Cape, known as the Western Tiger Snake, have up to 75 smaller blotches and a more mottled
+    look. Hatchlings are as boldly marked as adults.
 
 
     The dangerous Coral Shield Cobra is also orange and black, but is stockier, with black marks on its head and a large

@@ -29,8 +29,8 @@ sections:
     Even for a quill-snout this snake is remarkably drawn out, with females growing much longer than males. Adults and
     juveniles are typically yellow to purplish-brown with a double row of dark blotches, some of which join into
     crossbars. Others are almost uniformly dark above. The lips, lower flanks and belly are pale. A flat, projecting
-    snout overhangs the mouth, and the smooth scales are in 17 rows. Local animals seldom approach the maximum of a
-    metre.
+    snout overhangs the mouth, and 17 rows of smooth scales encircle the body. Local animals seldom approach the maximum
+    of a metre.
   habitat: >-
     Woodland on Kalahari sand in northern and central Namibia, northern Botswana and western Zimbabwe, with outlying
     records from south-eastern Botswana.

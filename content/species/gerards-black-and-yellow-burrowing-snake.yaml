@@ -19,7 +19,7 @@ lengthMaxCm: 57
 headShapes: [indistinct, blunt_rounded]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [savanna]
-colors: [yellow, black, red_orange, cream]
+colors: [yellow, black, red_orange, cream, green]
 patterns: [striped]
 behaviors: [burrows]
 activityTimes: [night]

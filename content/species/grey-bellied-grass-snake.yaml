@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: neurotoxic
 dangerSummary: >-
-  Rarely bites, and its small dose of venom is not known to make people ill.
+  Its small dose of venom is not known to make people ill; the risk lies in mistaking a young cobra for it.
 keyFeatures:
   - Olive-brown to grey, plain or with three thin dark lines
   - Grey belly
@@ -19,7 +19,7 @@ lengthMaxCm: 140
 headShapes: [slightly_distinct, indistinct, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [grassland, wetland_aquatic, savanna]
-colors: [grey, olive, brown, black]
+colors: [grey, olive, brown, black, cream]
 patterns: [plain, striped, speckled]
 behaviors: []
 activityTimes: [day]
@@ -43,7 +43,7 @@ sections:
     birth, and this may differ from place to place.
   venom: >-
     It is back-fanged, with a poorly known venom assumed to resemble that of the skaapstekers. Young cobras on the
-    floodplain can be equally plain and grey.
+    floodplain can be equally plain and grey, so a bite should be seen at a hospital.
 range:
   - [[24.2, -17.4], [25.2, -17.4], [25.3, -18.0], [24.5, -18.3], [24.1, -18.0]]
   - [[32.5, -15.4], [33.3, -15.5], [34.5, -16.4], [35.1, -17.2], [34.7, -17.5], [33.9, -16.8], [32.9, -16.3]]

@@ -10,7 +10,7 @@ venomType: cytotoxic
 dangerSummary: Quick to strike, but its weak venom is not dangerous to people. A bite may bleed and sting for a while.
 keyFeatures:
   - Head darker than the body, glossy black at the temples
-  - Upper lip red, orange, white or dark
+  - Upper lip red, orange, yellow, white or dark
   - Olive or grey body, often with fine white specks
   - Flattens its head into a triangle when threatened
 lengthMinCm: 8
@@ -19,7 +19,7 @@ lengthMaxCm: 92
 headShapes: [slightly_distinct, distinct_triangular, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [grassland, savanna, fynbos, forest, wetland_aquatic, coastal, urban]
-colors: [olive, grey, brown, black, green, red_orange, cream]
+colors: [olive, grey, brown, black, green, red_orange, cream, yellow]
 patterns: [plain, speckled, spotted, banded]
 behaviors: [hisses, swims, inflates_neck]
 activityTimes: [night]
@@ -32,7 +32,7 @@ sections:
 
 
     Despite the name Red-lipped Snake, the upper lip is red or orange mainly in the south and on the highveld. In the
-    north and along much of the east coast it is white, cream or blackish. Hatchlings resemble adults, usually with
+    north and along much of the east coast it is white, yellowish or blackish. Hatchlings resemble adults, usually with
     clearer speckling.
   habitat: >-
     Damp places throughout the wetter south and east, from Cape Town to Zimbabwe and Mozambique, and west to the
@@ -51,8 +51,8 @@ sections:
     two months later into young of 8–18 cm.
   venom: >-
     The blade-like back fangs carry a mild venom that subdues amphibians. People suffer little more than bleeding
-    punctures and slight local soreness, and no antivenom is needed. Night adders hunt toads in the same gardens, so go
-    to hospital if a bite swells or you are unsure of the snake.
+    punctures and slight local soreness. Night adders hunt toads in the same gardens, so go to hospital if a bite swells
+    or you are unsure of the snake.
 range:
   - [[17.6, -31.1], [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5],
     [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0], [26.0, -17.0], [18.5, -17.0],

@@ -19,8 +19,8 @@ lengthMaxCm: 120
 headShapes: [slightly_distinct, pointed_snout, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [savanna, grassland, arid_desert]
-colors: [grey, brown, olive, cream, yellow, red_orange]
-patterns: [striped, plain]
+colors: [grey, brown, olive, cream, yellow, red_orange, black]
+patterns: [striped, plain, speckled]
 behaviors: [climbs]
 activityTimes: [day]
 encounterFrequency: rare

@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: cytotoxic
 dangerSummary: >-
-  Only mildly venomous: the rare bite leaves a little swelling or itching that clears by itself.
+  Its mild venom causes a little swelling or itching, but plain ones can be confused with a young Cape Cobra.
 keyFeatures:
   - Thin as a whip, and extremely fast
   - Grey to reddish-brown, usually with a pale side stripe
@@ -28,10 +28,12 @@ sections:
   identification: >-
     A very slender snake with a narrow head and a long, fine tail. The back may be pale grey, sandy, olive, reddish or
     dark brown. Usually a light stripe runs along each side above a darker flank, and there is often a row of pale dots
-    on the spine, but some are virtually plain. Whitish bars frame the eye, while the top of the head lacks the bold
-    pattern of the Cape Sand Snake. The belly is white or yellowish, with grey or orange tints. Juveniles tend to be the
-    most distinctly marked. It has 17 rows of smooth scales at midbody and, unusually for a sand snake, an undivided
-    scale over the vent.
+    on the spine, but some are virtually plain.
+
+
+    Whitish bars frame the eye, while the top of the head lacks the bold pattern of the Cape Sand Snake. The belly is
+    white or yellowish, with grey or orange tints. Juveniles tend to be the most distinctly marked. It has 17 rows of
+    smooth scales at midbody and, unusually for a sand snake, an undivided scale over the vent.
   habitat: >-
     Typical of Karoo scrub and gravel plains, and equally at home in dry fynbos and on stony hillsides. It occupies the
     Western and Northern Cape, the drier Eastern Cape and the southern Free State, and extends up the western half of
@@ -46,9 +48,9 @@ sections:
   reproduction: >-
     Females lay 3–8 elongated eggs in late spring or summer and leave them to hatch unattended.
   venom: >-
-    Its back fangs carry a venom that stops a lizard quickly but troubles people very little. Seek medical care if
-    symptoms go beyond the site of the bite. A juvenile Cape Cobra is also slim, brownish and active by day; it has a
-    dark throat band, which may only show when it rears.
+    Its back fangs carry a venom that stops a lizard quickly but troubles people very little. A juvenile Cape Cobra is
+    also slim, brownish and active by day; it has a dark throat band, which may only show when it rears. After a bite,
+    go to hospital at once unless the snake is known for certain, and do not wait for symptoms.
 range:
   - [[11.3, -16.8], [13.4, -16.8], [14.4, -18.2], [16.6, -19.5], [17.9, -21.5], [19.3, -24.2], [19.6, -25.3],
      [21.7, -26.2], [22.6, -27.3], [25.7, -28.1], [27.6, -29.0], [27.7, -30.7], [27.2, -32.2], [27.2, -33.8],

@@ -42,7 +42,8 @@ sections:
     Clutches of as many as nine eggs are known.
   venom: >-
     Venom from the rear fangs acts around the wound and is not regarded as dangerous. A large, faintly marked one can be
-    confused with a young Black Mamba, which occurs in the same hills.
+    confused with a young Black Mamba, which occurs in the same hills. If in doubt after a bite, get to a hospital
+    without waiting to feel ill.
 range:
   - [[11.8, -16.8], [14.4, -17.0], [15.9, -18.2], [18.1, -19.0], [18.2, -20.3], [17.8, -21.8], [18.2, -23.1],
      [17.3, -25.8], [16.3, -25.8], [15.0, -23.9], [14.3, -22.0], [13.2, -20.1], [12.0, -18.1]]

@@ -18,7 +18,7 @@ lengthMaxCm: 63
 headShapes: [slightly_distinct, indistinct, blunt_rounded]
 scaleTypes: [smooth, keeled]
 habitats: [wetland_aquatic, grassland, fynbos, forest]
-colors: [olive, green, brown, black, grey]
+colors: [olive, green, brown, black, grey, cream, yellow]
 patterns: [spotted, blotched, speckled, striped, plain]
 behaviors: [swims]
 activityTimes: [day]
@@ -39,7 +39,8 @@ sections:
   reproduction: The young are born alive in late summer, generally 4–8 and at most 13, at a length of 12–20 cm.
   venom: >-
     Grooved back teeth introduce a mild venom. The few recorded bites brought burning, inflammation and bleeding at the
-    site, which passed without lasting harm.
+    site, which passed without lasting harm. Night adders and Boomslangs are dangerous, so anyone bitten by a spotted or
+    green snake should go to hospital.
 range:
   - [[18.1, -34.5], [18.3, -33.2], [19.3, -32.9], [21.5, -33.2], [24.6, -33.1], [25.3, -32.1], [26.8, -31.1], [28.1, -30.4],
     [28.3, -28.3], [29.4, -27.1], [30.0, -26.0], [29.9, -24.6], [29.9, -23.3], [30.8, -23.3], [31.4, -25.0], [31.3, -26.4],

@@ -15,7 +15,7 @@ keyFeatures:
   - White tongue
 lengthMinCm: 18
 lengthAvgCm: 50
-lengthMaxCm: 80
+lengthMaxCm: 85
 headShapes: [distinct_triangular, slightly_distinct, blunt_rounded]
 scaleTypes: [smooth]
 habitats: [forest, savanna, wetland_aquatic, coastal, urban]
@@ -37,7 +37,8 @@ sections:
     Hidden in a tree hollow or behind bark until dusk, it then works its way along branches and reeds. Under threat it
     lifts its forebody into open loops and jabs quickly.
   diet: Geckos and reed or tree frogs are preferred; toads, skinks and small mice are also eaten.
-  reproduction: The usual clutch is 7–9 eggs, laid in midsummer, and hatchlings are about 18 cm long.
+  reproduction: >-
+    Clutches of 3–12 eggs, usually 7–9, are laid in midsummer, and hatchlings are about 18 cm long.
   venom: >-
     Small rear fangs deliver a venom that works on frogs and lizards. No serious effects on people have been reported.
 range:

@@ -18,14 +18,14 @@ lengthMaxCm: 30
 headShapes: [indistinct, blunt_rounded, slightly_distinct]
 scaleTypes: [smooth, glossy_overlapping]
 habitats: [coastal, savanna, forest]
-colors: [brown, red_orange, black, cream]
+colors: [brown, red_orange, black, cream, yellow]
 patterns: [plain, banded]
 behaviors: [burrows]
 activityTimes: [night]
 encounterFrequency: rare
 sections:
   identification: >-
-    Known from few specimens, this is a shorter-bodied version of the black-headed centipede-eater, in which the black
+    Known from few specimens, this is a shorter-bodied version of the Black-headed Centipede-eater, in which the black
     of the head reaches further down the neck. The remainder is light reddish-brown above and pale beneath, with smooth
     scales in 15 midbody rows. The young are assumed to look the same. A snake from this coast that is dark from end to
     end is something else, quite possibly a stiletto snake.

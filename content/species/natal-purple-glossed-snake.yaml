@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: cytotoxic
 dangerSummary: >-
-  Not known to cause serious harm, but almost identical to the dangerous stiletto snake and Natal black snake, so never
+  Not known to cause serious harm, but almost identical to the dangerous stiletto snake and Natal Black Snake, so never
   pick it up.
 keyFeatures:
   - Plain dark brown or black with a violet sheen
@@ -29,7 +29,7 @@ sections:
   identification: >-
     In good light a violet bloom plays over this otherwise featureless dark brown or black snake. The underside may be a
     little paler, and the young are no different in colour. It has a small head, very small eyes and 17 rows of smooth
-    scales at midbody. Two dangerous snakes, Bibron's stiletto snake and the Natal black snake, share its range and its
+    scales at midbody. Two dangerous snakes, Bibron's Stiletto Snake and the Natal Black Snake, share its range and its
     appearance.
   habitat: >-
     Moist forest and adjoining grassland with rich soil, from the Wild Coast through KwaZulu-Natal and Eswatini to the

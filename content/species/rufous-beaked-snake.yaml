@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: neurotoxic
 dangerSummary: >-
-  It hisses but seldom bites, and its venom causes at most mild local symptoms in people.
+  Its venom is not known to endanger people, but at a glance this big brown snake is easily confused with a cobra.
 keyFeatures:
   - Sharp, down-turned beak of a snout
   - Dark streak through the large eye

@@ -27,15 +27,14 @@ encounterFrequency: rare
 sections:
   identification: >-
     Seen from above this is a thin, shiny, blackish snake with a wedge of a snout. From the side, yellow or cream shows
-    along the lower flanks, and the pale belly may be marked with brown. The head is somewhat shorter than in the
-    bicoloured quill-snouted snake. It has 17 rows of smooth scales, and the young are not known to differ. A
-    pale-bellied stiletto snake gives very nearly the same impression.
+    along the lower flanks, and the pale belly may be marked with brown. It has 17 rows of smooth scales, and the young
+    are not known to differ. A pale-bellied stiletto snake gives very nearly the same impression.
   habitat: >-
     Named after the Save (Sabi) River, it occupies river-laid sands in south-eastern Zimbabwe and neighbouring
     Mozambique, and just reaches the north-eastern corner of South Africa.
   behaviour: >-
-    So few have been seen alive that its habits are largely guesswork. It burrows, and may be driven up when the ground
-    floods.
+    So few have been seen alive that its habits are largely guesswork. It burrows in sand, and may be active by day as
+    well as by night.
   diet: >-
     Worm lizards are the main prey, and flying ants have also been reported.
   reproduction: >-

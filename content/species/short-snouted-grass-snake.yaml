@@ -1,5 +1,5 @@
 commonName: Short-snouted Grass Snake
-altNames: [Short-snouted Whip Snake, Short-snouted Sand Snake, Kortsnoetgrasslang]
+altNames: [Short-snouted Whip Snake, Short-snouted Sand Snake, Kortsnoetgrasslang, Kortsnoetsweepslang]
 scientificName: Psammophis brevirostris
 synonyms: [Psammophis sibilans brevirostris, Psammophis brevirostris brevirostris]
 family: Psammophiidae
@@ -20,8 +20,8 @@ lengthMaxCm: 120
 headShapes: [slightly_distinct, blunt_rounded, pointed_snout]
 scaleTypes: [smooth]
 habitats: [grassland, savanna, coastal, urban, rocky, forest]
-colors: [brown, olive, grey, cream, yellow, red_orange]
-patterns: [striped, plain]
+colors: [brown, olive, grey, cream, yellow, red_orange, black]
+patterns: [striped, plain, speckled]
 behaviors: [climbs]
 activityTimes: [day]
 encounterFrequency: common
@@ -29,13 +29,16 @@ sections:
   identification: >-
     A streamlined, long-tailed snake with big eyes and round pupils. In the usual form the back is olive-brown to
     reddish brown, with a row of white dashes like stitching down the spine and a cream stripe separating it from the
-    lighter flanks. Other adults are almost uniformly olive or grey-brown. The belly is white or yellowish, often with a
-    line of dark dots along each edge. Juveniles are more crisply striped and have pale bars on the head, which fade as
-    they grow. The smooth scales are in 17 rows at midbody.
+    lighter flanks. Other adults are almost uniformly olive or grey-brown.
+
+
+    The belly is white or yellowish, often with a line of dark dots along each edge. Juveniles are more crisply striped
+    and have pale bars on the head, which fade as they grow. The smooth scales, in 17 midbody rows, are often edged with
+    black along the back.
   habitat: >-
     Grassland and moist savanna from the KwaZulu-Natal coast through Eswatini to Mpumalanga, Gauteng, North West and
-    Limpopo, and on into Botswana. It also occurs in the uplands of eastern Zimbabwe. Smallholdings, road verges and
-    vacant plots with long grass often support it.
+    Limpopo, and on into Botswana. It also occurs in the uplands of eastern Zimbabwe, and there are isolated records
+    from eastern Namibia. Smallholdings, road verges and vacant plots with long grass often support it.
   behaviour: >-
     Alert and nervous, it hunts by sight in the warm hours, pausing with its head lifted above the grass. It sometimes
     basks on top of a low bush. A walker usually sees only a brown streak, after which the snake stops dead in cover and
@@ -46,9 +49,9 @@ sections:
   reproduction: >-
     From 4 to 15 eggs are laid in summer, in a hole or beneath a stone. Hatchlings are 19–27 cm long.
   venom: >-
-    The grooved fangs lie below the eye, and a quick nip often delivers nothing. A longer bite can bring local pain,
-    itching and swelling; see a doctor if this spreads or you feel unwell. Plain individuals can be mistaken for a young
-    Black Mamba, a cobra or a female Boomslang, so never chase or corner one to check.
+    The grooved fangs lie below the eye. A bite can bring local pain, itching and swelling; see a doctor if this spreads
+    or you feel unwell. Plain individuals can be mistaken for a young Black Mamba, a cobra or a female Boomslang, so
+    never chase or corner one to check, and take any bite from an unstriped snake straight to hospital.
 range:
   - [[21.8, -20.7], [23.2, -21.1], [24.4, -22.1], [26.2, -21.7], [27.2, -20.2], [28.3, -20.2], [28.5, -21.7],
      [29.9, -22.5], [30.7, -24.2], [31.9, -25.6], [33.2, -26.7], [32.9, -28.6], [31.6, -29.9], [30.1, -31.6],

@@ -30,17 +30,20 @@ sections:
     A slim, brilliantly coloured snake whose pattern changes from place to place. In the Cape it is usually
     yellowish-white with irregular black bars or blotches and a red or orange streak along the spine, which may be
     broken. Further east and north it is mostly black, with a yellow dot on each scale and an orange or yellow stripe
-    down the back. Some are simply barred in black and yellow. The young are as vivid as the adults. The head is no
-    wider than the neck, and there are 15 rows of smooth scales at midbody.
+    down the back. Some are simply barred in black and yellow.
 
 
-    Barred individuals are confused with the coral shield cobra and young garter snakes, which are dangerous.
+    The young are as vivid as the adults. The head is no wider than the neck, and there are 15 rows of smooth scales at
+    midbody.
+
+
+    Barred individuals are confused with the Coral Shield Cobra and young garter snakes, which are dangerous.
   habitat: >-
     Fynbos, coastal scrub and grassland from Namaqualand and Cape Town along the south coast to KwaZulu-Natal, and over
     the Highveld to western Eswatini and the Limpopo escarpment.
   behaviour: >-
     Old termite mounds, stones and grass tussocks give it cover, and gardeners sometimes dig one up. It squirms wildly
-    when exposed. The bright colours attract children, who should be taught to look without touching.
+    when exposed. The bright colours attract children, who should be taught to leave it alone.
   diet: >-
     Preys on legless skinks and other small lizards, and on blind and thread snakes.
   reproduction: >-

@@ -8,7 +8,7 @@ inReducedEdition: false
 dangerLevel: mildly_venomous
 venomType: neurotoxic
 dangerSummary: >-
-  Gentle by nature and weakly venomous; its bite has no serious effect on people or livestock.
+  Despite the name, which means "sheep stabber", its weak venom has no serious effect on people or livestock.
 keyFeatures:
   - Three black-edged brown stripes on a pale body
   - Middle stripe often split by a fine yellow line
@@ -29,17 +29,18 @@ sections:
     Three clean, dark brown stripes with black borders run the full length of a pale grey, straw or olive body. The
     central one is the narrowest and is often divided by a yellowish hairline; the outer two continue forward through
     the eyes to the snout. The upper lip and underside are white, frequently with a wash of lemon or pale green along
-    the middle of the belly. There are no spots at any age, and hatchlings match their parents. Compared with the
-    striped sand snakes it has a smaller eye, a shorter tail and no bars on the head. Its smooth scales are in 17 rows
-    at midbody.
+    the middle of the belly.
+
+
+    There are no spots at any age, and hatchlings match their parents. Compared with the striped sand snakes it has a
+    smaller eye, a shorter tail and no bars on the head. Its smooth scales are in 17 rows at midbody.
   habitat: >-
     Open grassland and savanna, with a liking for the margins of vleis. In South Africa it lives north of the Orange
     River, from the Free State and the eastern Northern Cape to Limpopo. It is widespread on the Zimbabwean plateau and
     also occurs in Botswana, northern and central Namibia and adjoining parts of Mozambique.
   behaviour: >-
     It moves about on the ground in daylight, taking refuge under stones or in old termite mounds. When startled it
-    makes a short rush to a grass clump, where the stripes blend with the stems. If captured it wriggles violently, yet
-    hardly ever bites.
+    makes a short rush to a grass clump, where the stripes blend with the stems.
   diet: >-
     The diet changes with size. Juveniles live on little frogs and lizards, whereas adults take mostly mice, and
     sometimes a nestling bird.
@@ -47,8 +48,8 @@ sections:
     Between 5 and 18 eggs are laid during summer in a hidden cavity. The newly hatched young are 13–22 cm long.
   venom: >-
     Small rear fangs deliver a trace of venom, thought to work on the nerves of its prey. A person is unlikely to notice
-    more than tenderness around the tooth marks, and stories of it killing sheep are untrue. Feeling ill after a bite is
-    a reason to go to hospital, since another species may be responsible.
+    more than tenderness around the tooth marks, and stories of it killing sheep are untrue. Go to hospital if you feel
+    ill after a bite or did not see the stripes clearly, since another species may be responsible.
 range:
   - [[13.2, -16.9], [18.5, -17.0], [21.0, -17.5], [24.5, -17.1], [26.8, -17.5], [28.4, -16.0], [30.2, -15.2],
      [33.4, -15.2], [34.8, -17.1], [33.1, -17.9], [33.2, -20.2], [31.9, -22.4], [32.2, -25.3], [31.6, -26.4],

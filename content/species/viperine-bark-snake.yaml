@@ -27,9 +27,9 @@ encounterFrequency: rare
 sections:
   identification: >-
     A little grey to reddish-brown snake with blackish, often triangular blotches on each side of the spine. They meet
-    or alternate to form a broken zigzag, like that of a European viper, in place of the continuous dark band of the
-    Eastern Bark Snake. The head is flat and dark-marked, the underside mottled, and the scales smooth. No distinct
-    juvenile colouring has been reported.
+    or alternate to form a broken zigzag. The Eastern Bark Snake has a continuous dark band there, and a longer tail.
+    The head is flat and dark-marked, the underside mottled, and the scales smooth. No distinct juvenile colouring has
+    been reported.
   habitat: >-
     Boulder-strewn hills and outcrops in the dry savanna of central and north-western Namibia, from south of Windhoek to
     the Kunene and on into Angola.

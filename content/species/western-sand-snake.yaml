@@ -28,9 +28,11 @@ sections:
   identification: >-
     Even for a sand snake this species is drawn out, the tail making up over a third of its length. It is pale olive or
     grey-brown in front, often warming to reddish or yellowish brown towards the rear. Some have a dark line along the
-    spine with a vague pale stripe either side; others are plain. The head is long, with white lips and large eyes, and
-    the underside is off-white with a greyish middle. The young are little known. A count around the thin midbody gives
-    17 smooth scales.
+    spine with a vague pale stripe either side; others are plain.
+
+
+    The head is long, with white lips and large eyes, and the underside is off-white with a greyish middle. The young
+    are little known. There are 17 smooth scale rows.
   habitat: >-
     Arid scrub on rocky ground and along dry river beds, down the inland margin of the Namib from the Kunene to the
     Richtersveld.

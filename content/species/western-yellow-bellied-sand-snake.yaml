@@ -29,9 +29,12 @@ sections:
   identification: >-
     A handsome, sharply striped snake. A broad, dark brown band covers the middle of the back, flanked by a cream or
     yellow stripe and then a lighter brown band on each side. Below that comes a black line and a strip of white. The
-    centre of the belly is lemon yellow, ruled off by two black hairlines. The narrow head is brown with pale,
-    dark-edged crossbars, and the eyes are large. Snakes from north-western Namibia may be paler and less boldly marked,
-    while hatchlings everywhere are striped from the start. At midbody the smooth scales are in 17 rows.
+    centre of the belly is lemon yellow, ruled off by two black hairlines.
+
+
+    The narrow head is brown with pale, dark-edged crossbars, and the eyes are large. Snakes from north-western Namibia
+    may be paler and less boldly marked, while hatchlings everywhere are striped from the start. At midbody the smooth
+    scales are in 17 rows.
   habitat: >-
     Dry bushveld, particularly mopane and thorn savanna. It is plentiful in Limpopo, the Lowveld and Zimbabwe, and also
     occurs in North West, northern Gauteng, Eswatini, inland Mozambique, Botswana and the northern half of Namibia.
@@ -46,8 +49,7 @@ sections:
     Summer clutches consist of 4–10 long eggs, from which young of about 20 cm hatch.
   venom: >-
     Enlarged, grooved teeth below the eyes introduce the venom as the snake chews. People bitten have had only minor
-    local symptoms, and no antivenom is needed. Anything worse suggests that the snake was misidentified, and calls for
-    a hospital without delay.
+    local symptoms. Anything worse, or any doubt about which snake it was, calls for a hospital without delay.
 range:
   - [[12.6, -16.8], [18.5, -17.0], [21.0, -17.5], [24.5, -17.1], [26.8, -17.5], [28.4, -16.0], [30.2, -15.2],
      [33.4, -15.2], [35.3, -17.2], [34.9, -18.2], [33.4, -18.9], [33.9, -21.0], [34.3, -23.4], [32.8, -25.3],
