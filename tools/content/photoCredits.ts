@@ -30,6 +30,7 @@ const creditSchema = z.strictObject({
     .strictObject({
       photoId: z.int(),
       taxonId: z.int(),
+      taxonName: textSchema,
       downloadUrl: z.url(),
       retrievedOn: z.iso.date(),
       sha256: z.string(),

@@ -20,13 +20,16 @@ const MAX_SPLINE_EDGE_KM = 220;
 /** The range is dilated by half of this before the blur, so that sharp corners stay above `OUTER_EDGE_LEVEL`. */
 const DILATION_STROKE_PX = 5;
 const BLUR_SIGMA_PX = 4;
+/** A wider blur rounds concave corners. Along a straight edge, it has `FILLET_EDGE_LEVEL` at the outline. */
+const FILLET_SIGMA_PX = 14;
+const FILLET_EDGE_LEVEL = 110;
 /** The outline is the band between two levels of the blurred mask (0 to 255). */
 const OUTER_EDGE_LEVEL = 72;
 const INNER_EDGE_LEVEL = 140;
 /** The change in level across one pixel at an edge, over which the edge is antialiased. */
 const LEVELS_PER_PIXEL = 24;
-/** A range that covers fewer pixels (about 15,000 km²) is easily missed, and gets locator rings. */
-const TINY_RANGE_PIXEL_COUNT = 2000;
+/** A range that covers fewer pixels (about 30,000 km²) is easily missed, and gets locator rings. */
+const TINY_RANGE_PIXEL_COUNT = 4000;
 
 /** Returns one byte a pixel: 255 where `elements` are white, and 0 elsewhere. */
 function rasterizeMask(elements: string[], blurSigma: number | false = false): Promise<Buffer> {
@@ -47,15 +50,23 @@ const rasterizeSurface = memoize((surface: Surface): Promise<Buffer> => {
 });
 
 /** Draws both the authored polygon and a spline through its positions, so that smoothing only ever adds area. */
-function rasterizeBlurredRange(range: Ring[]): Promise<Buffer> {
+async function rasterizeBlurredRange(range: Ring[]): Promise<Uint8Array> {
   const paths = range.flatMap(ring => [
     createLinePath([ring], SIZE, curveLinearClosed),
     createLinePath([densifyRing(ring, MAX_SPLINE_EDGE_KM)], SIZE, curveCatmullRomClosed),
   ]);
-  return rasterizeMask(
-    paths.map(path => `<path d="${path}" fill="white" stroke="white" stroke-width="${DILATION_STROKE_PX}"/>`),
-    BLUR_SIGMA_PX,
+  const elements = paths.map(
+    path => `<path d="${path}" fill="white" stroke="white" stroke-width="${DILATION_STROKE_PX}"/>`,
   );
+  const [levels, filletLevels] = await Promise.all([
+    rasterizeMask(elements, BLUR_SIGMA_PX),
+    rasterizeMask(elements, FILLET_SIGMA_PX),
+  ]);
+  return levels.map((level, index) => {
+    const rescaledLevel =
+      OUTER_EDGE_LEVEL + ((filletLevels[index] - FILLET_EDGE_LEVEL) * FILLET_SIGMA_PX) / BLUR_SIGMA_PX;
+    return clamp(rescaledLevel, level, 255);
+  });
 }
 
 function getCoverage(level: number, edgeLevel: number): number {
@@ -76,7 +87,7 @@ export async function renderRangeLayer(range: Ring[], surface: Surface): Promise
 
   const visiblePixelCount = alpha.reduce((count, value) => count + (value > 0 ? 1 : 0), 0);
   if (visiblePixelCount < TINY_RANGE_PIXEL_COUNT) {
-    const locatorMask = await rasterizeMask(drawLocatorRings(range, SIZE));
+    const locatorMask = await rasterizeMask(drawLocatorRings(range, surface, SIZE));
     alpha = alpha.map((value, index) => Math.max(value, locatorMask[index] * OUTLINE_OPACITY));
   }
 
