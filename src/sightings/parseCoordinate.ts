@@ -13,11 +13,13 @@ const AXES = {
 /** Bounds the work of the patterns below. A pair in degrees, minutes and seconds is about half as long. */
 const MAX_TEXT_LENGTH = 80;
 const NUMBER = '(\\d+(?:\\.\\d*)?|\\.\\d+)';
-/** JavaScript and spreadsheets write values near zero with a negative exponent. */
-const DECIMAL_PATTERN = new RegExp(`^${NUMBER}(E-\\d+)? ?°?$`);
+/** JavaScript and spreadsheets may write an exponent. Its sign tells it from the E of east. */
+const DECIMAL_PATTERN = new RegExp(`^${NUMBER}(E[+-]\\d+)? ?°?$`);
 const SEXAGESIMAL_PATTERN = new RegExp(`^(\\d+) ?[°:] ?${NUMBER}(?: ?[':]| |$) ?(?:${NUMBER} ?"?)?$`);
 const SPACED_SEXAGESIMAL_PATTERN = new RegExp(`^(\\d+) ${NUMBER}(?: ${NUMBER})?$`);
 const SIGN_AND_LETTER_PATTERN = /^([NSEW]?) ?([+-]?) ?(.*?) ?([NSEW]?)$/;
+/** Two numbers that could be one value: around a decimal comma (`-24,995`), or degrees and minutes (`24° 30.5`). */
+const SINGLE_VALUE_PATTERN = /^\D*\d+(, ?\d+|[°º˚]?\s+[\d.,]+)\D*$/;
 
 function normalizeSymbols(text: string): string {
   return text
@@ -77,7 +79,7 @@ function parseBothAxes(latitudeText: string, longitudeText: string): Coordinates
 
 /** Parses a latitude and a longitude in one text. Returns `null` for one number, such as `-24,995`, or two readings. */
 export function parseCoordinatePair(text: string): Coordinates | null {
-  if (text.length > MAX_TEXT_LENGTH || /^[^\d]*\d+,\d+[^\d]*$/.test(text)) {
+  if (text.length > MAX_TEXT_LENGTH || SINGLE_VALUE_PATTERN.test(text)) {
     return null;
   }
   const pairText = normalizeSymbols(text).replace(/^\((.*)\)$/, '$1');
@@ -91,7 +93,5 @@ export function parseCoordinatePair(text: string): Coordinates | null {
       readings.set(JSON.stringify(reading), reading);
     }
   }
-  // Two whole numbers could be degrees and minutes, or a decimal comma followed by a stray space.
-  const isAmbiguous = readings.size !== 1 || /^[^\d]*\d+[ ,]+\d+$/.test(pairText);
-  return isAmbiguous ? null : [...readings.values()][0];
+  return readings.size === 1 ? [...readings.values()][0] : null;
 }

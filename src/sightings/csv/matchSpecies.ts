@@ -1,3 +1,4 @@
+import { splitIntoWords } from '../../species/nameIndex';
 import type { Species } from '../../species/schema';
 import type { SpeciesReference } from '../schema';
 import { createSpeciesReference } from '../sightingSpecies';
@@ -16,10 +17,7 @@ const UNLISTED_ID_PREFIX = 'unlisted:';
 
 /** Ignores case, accents, spaces and punctuation. */
 function createNameKey(name: string): string {
-  return name
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f\s'‘’`".,()_\u2010-\u2015-]/g, '');
+  return splitIntoWords(name).join('');
 }
 
 function indexByName(
