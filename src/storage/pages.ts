@@ -2,9 +2,9 @@ import type { Sighting } from '../sightings/schema';
 
 export type Page = readonly Sighting[];
 
-export const MAX_PAGE_RECORD_COUNT = 250;
+const MAX_PAGE_RECORD_COUNT = 250;
 /** A UTF-16 code unit takes at most 3 bytes in UTF-8, so a page stays below the 2 MB that Android can read back. */
-export const MAX_PAGE_LENGTH = 600_000;
+const MAX_PAGE_LENGTH = 600_000;
 
 const PAGE_KEY_PATTERN = /^sightings(\.[1-9]\d*)?$/;
 

@@ -95,7 +95,7 @@ test('changes nothing when the write of a migration fails, and migrates on retry
 const throwError: MigrationStep = () => {
   throw new Error('Injected migration failure');
 };
-const { sightings: _firstPage, ...entriesWithGap } = twoPageEntries;
+const entriesWithGap = { settings: twoPageEntries.settings, 'sightings.1': twoPageEntries['sightings.1'] };
 const pageWithInvalidRecord = JSON.stringify([buildSighting({ id: 'valid' }), { id: 'invalid' }]);
 
 describe.each<[string, Record<string, string>, MigrationStep[], string, number]>([

@@ -1,8 +1,9 @@
 import type { Services } from '../services/services';
-import { runBatches } from '../sightings/batches';
+import { isBatchEnd, runBatches, type BatchedWork } from '../sightings/batches';
 import { parseCsvRows } from '../sightings/csv/parseSightingsCsv';
 import { planImport, type ImportPlan } from '../sightings/csv/planImport';
 import { FILE_TOO_LARGE_MESSAGE, isWithinListLimits, LIST_FULL_MESSAGE, MAX_FILE_BYTES } from '../sightings/listLimits';
+import type { Sighting } from '../sightings/schema';
 import type { AppThunk } from './createStore';
 import { loadUserData, runAfterLoad } from './loadUserData';
 import { selectLoadStatus, selectSightings } from './sightingsSelectors';
@@ -54,16 +55,29 @@ export function pickImportFile(): AppThunk<Promise<PickImportResult>> {
   };
 }
 
+/** Sets `updatedAt` to now, so that an export made since the plan does not appear to cover these sightings. */
+function* prepareNewSightings(plan: ImportPlan, storedSightings: readonly Sighting[]): BatchedWork<Sighting[]> {
+  const storedIds = new Set(storedSightings.map(({ id }) => id));
+  const updatedAt = new Date().toISOString();
+  const sightings: Sighting[] = [];
+  for (const [index, sighting] of plan.toAdd.entries()) {
+    if (!storedIds.has(sighting.id)) {
+      sightings.push({ ...sighting, updatedAt });
+    }
+    if (isBatchEnd(index)) {
+      yield;
+    }
+  }
+  return sightings;
+}
+
 /** Writes all of `plan.toAdd` or none of it. Confirming a plan twice adds it once. It never rejects. */
 export function confirmImport(plan: ImportPlan): AppThunk<Promise<ImportResult>> {
   return (dispatch, getState) =>
     dispatch(
       runAfterLoad(async (session): Promise<ImportResult> => {
         const storedSightings = selectSightings(getState());
-        const storedIds = new Set(storedSightings.map(({ id }) => id));
-        // The time of the write, so that an export made since the plan does not appear to cover these sightings.
-        const updatedAt = new Date().toISOString();
-        const sightings = plan.toAdd.filter(({ id }) => !storedIds.has(id)).map(item => ({ ...item, updatedAt }));
+        const sightings = await runBatches(prepareNewSightings(plan, storedSightings));
         if (!isWithinListLimits(storedSightings.concat(sightings))) {
           return { status: 'failed', message: LIST_FULL_MESSAGE };
         }

@@ -51,7 +51,8 @@ export function saveSighting(
         if (warning) {
           return { status: 'outsideRegion', ...warning };
         }
-        const otherSightings = selectSightings(getState()).filter(other => other !== storedSighting);
+        const sightings = selectSightings(getState());
+        const otherSightings = storedSighting ? sightings.filter(other => other !== storedSighting) : sightings;
         if (!isWithinListLimits(otherSightings.concat(sighting))) {
           return { status: 'failed', message: LIST_FULL_MESSAGE };
         }
