@@ -1,16 +1,12 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
 import type { AssetPath } from '../../src/species/schema';
 import type { Illustration } from './illustrationSchema';
-import { getThumbnailAsset, listSpeciesImages, listTraitAssets } from './listImages';
+import { findStaleJobs } from './manifest';
+import { listAllJobs } from './renderJobs';
 
-/** Lists the assets that are missing from `outputDirectory`. */
+/** Lists the images, thumbnails and trait pictures that are missing or whose inputs changed, without rendering. */
 export function findStaleImages(
   illustrationsBySpeciesId: Map<string, Illustration>,
   outputDirectory: string,
 ): AssetPath[] {
-  return [...illustrationsBySpeciesId]
-    .flatMap(([id, illustration]) => [getThumbnailAsset(id), ...listSpeciesImages(id, illustration).map(x => x.asset)])
-    .concat(listTraitAssets())
-    .filter(asset => !existsSync(path.join(outputDirectory, asset)));
+  return findStaleJobs(listAllJobs(illustrationsBySpeciesId), outputDirectory).map(job => job.asset);
 }

@@ -57,6 +57,8 @@ export const POSE_NAMES = [
   'figureEight',
   'doubleLoop',
   'serpentine',
+  'pile',
+  'swim',
 ] as const;
 const VIEW_NAMES = ['body', 'head', 'scales', 'headTop', 'hood', 'inflated', 'gape'] as const;
 const REQUIRED_VIEW_NAMES = ['body', 'head', 'scales'] as const;
@@ -74,8 +76,9 @@ const sentence = z
 const bodySchema = z.strictObject({
   slenderness: z.number().min(10).max(90),
   tail: z.number().min(0.01).max(0.45),
+  neckRadius: z.number().min(0.4).max(1),
   tailTip: z.enum(['tapered', 'blunt', 'spine', 'paddle']),
-  hood: z.number().min(1).max(3.2),
+  hood: z.number().min(1).max(3.5),
 });
 const headSchema = z.strictObject({
   shape: z.enum(HEAD_SHAPE_NAMES),

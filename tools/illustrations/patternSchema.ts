@@ -91,8 +91,8 @@ export const headMarkSchema = z.discriminatedUnion('type', [
   z.strictObject({ type: z.literal('spot'), ...mark, at: point, size: z.number().positive().default(0.1) }),
   z.strictObject({ type: z.literal('cap'), ...patch, x: headX.default([0, 1]), y: headY.default([0, 0.8]) }),
   z.strictObject({ type: z.literal('lips'), ...patch, x: headX.default([0, 0.95]), y: headY.default([0.83, 1]) }),
-  z.strictObject({ type: z.literal('collar'), ...patch, x: headX, y: headY.default([0, 1.15]) }),
-  z.strictObject({ type: z.literal('throat'), ...patch, x: headX, y: headY.default([0.8, CHIN_MIDLINE]) }),
+  z.strictObject({ type: z.literal('collar'), ...patch, x: headX, y: headY.default([0, 1.2]) }),
+  z.strictObject({ type: z.literal('throat'), ...patch, x: headX, y: headY.default([0.95, CHIN_MIDLINE]) }),
   z.strictObject({
     type: z.literal('sutures'),
     ...paint,
