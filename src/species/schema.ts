@@ -152,7 +152,7 @@ export interface Area {
 }
 
 export interface Geography {
-  /** The land that the guide covers. Mozambique is included only south of the Zambezi. */
+  /** The land that the guide covers, with its coastal waters. Mozambique is included only south of the Zambezi. */
   region: Ring[];
   areas: Area[];
 }

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { requestFix } from '../services/requestFix';
 import type { Fix, FixResult } from '../services/services';
+import type { Locality } from '../species/choices';
 import type { AppThunk } from './createStore';
 
 export interface TimedFix extends Fix {
@@ -10,9 +11,11 @@ export interface TimedFix extends Fix {
 export interface LocationState {
   /** The newest fix since launch. It is never stored. */
   lastFix: TimedFix | null;
+  /** The place that the Species list is filtered to. */
+  nearbyLocality: Locality | null;
 }
 
-const initialState: LocationState = { lastFix: null };
+const initialState: LocationState = { lastFix: null, nearbyLocality: null };
 
 export const locationSlice = createSlice({
   name: 'location',
@@ -21,13 +24,18 @@ export const locationSlice = createSlice({
     setLastFix(state, { payload }: PayloadAction<TimedFix>) {
       state.lastFix = payload;
     },
+    setNearbyLocality(state, { payload }: PayloadAction<Locality | null>) {
+      state.nearbyLocality = payload;
+    },
   },
   selectors: {
     selectLastFix: state => state.lastFix,
+    selectNearbyLocality: state => state.nearbyLocality,
   },
 });
 
-export const { selectLastFix } = locationSlice.selectors;
+export const { setNearbyLocality } = locationSlice.actions;
+export const { selectLastFix, selectNearbyLocality } = locationSlice.selectors;
 
 /** Requests a new fix, and shares it with the range maps and first aid. */
 export function locateDevice(): AppThunk<Promise<FixResult>> {
