@@ -1,0 +1,38 @@
+import Cross from 'lucide-react-native/icons/cross';
+import type { ReactElement } from 'react';
+import { useStackNavigation } from '../navigation/routes';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { RADIUS } from '../theme/metrics';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+export function BittenButton(): ReactElement {
+  const styles = useStyles();
+  const navigation = useStackNavigation();
+  return (
+    <Touchable
+      role="button"
+      aria-label="Bitten?"
+      accessibilityHint="Opens first aid and emergency numbers"
+      onPress={() => navigation.navigate('FirstAid')}
+      style={styles.button}
+    >
+      <Icon glyph={Cross} color="onEmergency" size={16} />
+      <AppText variant="smallStrong" color="onEmergency">
+        Bitten?
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.emergency,
+  },
+}));

@@ -1,0 +1,64 @@
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Species } from '../species/schema';
+import { matchSpeciesNames } from '../species/searchSpecies';
+import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
+import { EmptyState } from './EmptyState';
+import { useGuide } from './GuideProvider';
+import { SearchField } from './SearchField';
+import { getSearchNote, NearSpellingNotice } from './searchFeedback';
+import { SpeciesRow } from './SpeciesRow';
+import { useBottomPadding } from './useBottomPadding';
+import { useScrollToTopOnChange } from './useScrollToTopOnChange';
+
+interface SpeciesSearchListProps {
+  /** The species on offer, in the order to show before any search. */
+  speciesList: Species[];
+  getNote?(species: Species): string | undefined;
+  onSelect(species: Species): void;
+}
+
+/** The body of a species picker: a search field over a list that fills the rest of the screen. */
+export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSearchListProps): ReactElement {
+  const { catalog } = useGuide();
+  const [query, setQuery] = useState('');
+  const deferredQuery = useDeferredValue(query);
+  const bottomPadding = useBottomPadding();
+  const matches = useMemo(() => {
+    if (deferredQuery.trim() === '') {
+      return matchSpeciesNames(speciesList, '');
+    }
+    // The whole catalog is searched, so that the name of a species that is not on offer is not taken for a misspelling.
+    const offeredSpecies = new Set(speciesList);
+    return matchSpeciesNames(catalog.species, deferredQuery).filter(match => offeredSpecies.has(match.species));
+  }, [catalog, speciesList, deferredQuery]);
+  const listRef = useScrollToTopOnChange<(typeof matches)[number]>(matches);
+
+  return (
+    <View style={styles.container}>
+      <SearchField query={query} onChangeQuery={setQuery} />
+      <FlashList
+        ref={listRef}
+        data={matches}
+        keyExtractor={match => match.species.id}
+        renderItem={({ item }) => (
+          <SpeciesRow species={item.species} note={getSearchNote(item) ?? getNote?.(item.species)} onPress={onSelect} />
+        )}
+        ListHeaderComponent={<NearSpellingNotice matches={matches} />}
+        ListEmptyComponent={
+          <EmptyState icon={SearchX} title="No species found" message="Check the spelling, or try another name." />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        contentContainerStyle={bottomPadding}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { ...CONTENT_COLUMN, flex: 1, gap: SPACING.sm },
+});
