@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import type { ReactElement } from 'react';
+import { Platform, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { Icon } from '../components/Icon';
+import { Touchable } from '../components/Touchable';
+import { createThemedStyles } from '../theme/createThemedStyles';
+import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
+import { MAX_TAB_LABEL_FONT_SCALE } from '../theme/typography';
+import type { TabParamList } from './routes';
+
+const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon }> = {
+  Species: { label: 'Species', icon: BookOpen },
+  Identify: { label: 'Identify', icon: ScanSearch },
+  Compare: { label: 'Compare', icon: Columns2 },
+  MyList: { label: 'My List', icon: NotebookPen },
+};
+
+/** iOS has no trait for a tab, so VoiceOver would announce no role. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+
+  function selectTab(index: number): void {
+    const route = state.routes[index];
+    // A list scrolls to its top when its own tab is pressed again.
+    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+    navigation.navigate(route.name);
+  }
+
+  return (
+    <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
+      <View role="tablist" style={styles.tabs}>
+        {state.routes.map((route, index) => {
+          const { label, icon } = TABS[route.name as keyof TabParamList];
+          const isSelected = index === state.index;
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <Touchable
+              key={route.key}
+              testID={`tab-${label}`}
+              role={TAB_ROLE}
+              aria-label={label}
+              aria-selected={isSelected}
+              onPress={() => selectTab(index)}
+              style={styles.tab}
+            >
+              <View style={[styles.pill, isSelected && styles.selectedPill]}>
+                <Icon glyph={icon} color={color} size={22} />
+              </View>
+              <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_TAB_LABEL_FONT_SCALE}>
+                {label}
+              </AppText>
+            </Touchable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
+  tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: { overflow: 'hidden', paddingHorizontal: 18, paddingVertical: SPACING.xs, borderRadius: RADIUS.full },
+  selectedPill: { backgroundColor: colors.primaryContainer },
+}));

@@ -1,0 +1,63 @@
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useGuide } from '../../components/GuideProvider';
+import { Screen } from '../../components/Screen';
+import { SearchField } from '../../components/SearchField';
+import { TabHeader } from '../../components/TabHeader';
+import type { DangerLevel, Family } from '../../species/schema';
+import { matchSpeciesNames } from '../../species/searchSpecies';
+import { passesFilters } from '../../species/speciesListItems';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectNearbyLocality, setNearbyLocality } from '../../store/locationSlice';
+import { SPACING } from '../../theme/metrics';
+import { FilterBar } from './FilterBar';
+import { NoSpeciesFound } from './NoSpeciesFound';
+import { SpeciesList } from './SpeciesList';
+
+export function SpeciesScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const { catalog } = useGuide();
+  const [query, setQuery] = useState('');
+  const [family, setFamily] = useState<Family | null>(null);
+  const [dangerLevel, setDangerLevel] = useState<DangerLevel | null>(null);
+  const locality = useAppSelector(selectNearbyLocality);
+  const filters = useMemo(() => ({ family, dangerLevel, locality }), [family, dangerLevel, locality]);
+
+  // The field and chips answer at once, and the list follows in a render that the next keystroke can interrupt.
+  const listQuery = useDeferredValue(query);
+  const listFilters = useDeferredValue(filters);
+  const nameMatches = useMemo(() => matchSpeciesNames(catalog.species, listQuery), [catalog, listQuery]);
+  const matches = useMemo(
+    () => nameMatches.filter(match => passesFilters(match.species, listFilters)),
+    [nameMatches, listFilters],
+  );
+
+  function clearFilters(): void {
+    setFamily(null);
+    setDangerLevel(null);
+    dispatch(setNearbyLocality(null));
+  }
+
+  return (
+    <Screen>
+      <TabHeader title="Species" />
+      <View style={styles.search}>
+        <SearchField query={query} onChangeQuery={setQuery} />
+      </View>
+      <FilterBar filters={filters} onChangeFamily={setFamily} onChangeDangerLevel={setDangerLevel} />
+      {matches.length > 0 ? (
+        <SpeciesList matches={matches} isAlphabetical={listQuery.trim() === ''} />
+      ) : (
+        <NoSpeciesFound
+          filteredOutCount={nameMatches.length}
+          onClearFilters={clearFilters}
+          onClearSearch={() => setQuery('')}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg },
+});
