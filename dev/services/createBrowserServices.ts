@@ -1,0 +1,25 @@
+import type { Services } from '../../src/services/services';
+import { BrowserDateTimePicker } from './BrowserDateTimePicker';
+import { pickFile, sendFile, writeCacheFile } from './files';
+import { createGetFix } from './location';
+import { indexedDbStorage } from './storage';
+
+export function createBrowserServices(options: URLSearchParams): Services {
+  return {
+    storage: indexedDbStorage,
+    getFix: createGetFix(options.get('location')),
+    writeCacheFile,
+    sendFile,
+    pickFile,
+    async openUrl(url) {
+      if (url.startsWith('tel:')) {
+        throw new Error(`The preview cannot dial ${url}`);
+      }
+      window.open(url, '_blank', 'noopener');
+    },
+    openSettings: async () => window.alert("On a phone this opens Nyoka's settings. Here, use the site's permissions."),
+    // The preview has no splash screen.
+    hideSplashScreen: async () => {},
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
