@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   'react-redux',
   'standard-navigation',
   'immer',
+  'yaml',
   'd3-[^/]*',
   'internmap',
 ];
@@ -24,14 +25,21 @@ module.exports = {
       testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}', '<rootDir>/test/acceptance/**/*.test.{ts,tsx}'],
       transform: { '\\.mjs$': 'babel-jest' },
       transformIgnorePatterns,
-      setupFiles: ['react-native-gesture-handler/jestSetup'],
+      setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
       setupFilesAfterEnv: ['<rootDir>/test/setUpAppTests.ts'],
     },
     {
       displayName: 'tools',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/tools/**/*.test.ts'],
+      transform: { '\\.(m?js|ts)$': 'babel-jest' },
       transformIgnorePatterns,
+    },
+    {
+      displayName: 'browser',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/test/browser/**/*.test.ts'],
+      globalSetup: '<rootDir>/test/browser/buildPreviewOnce.ts',
     },
   ],
 };
