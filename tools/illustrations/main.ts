@@ -68,7 +68,9 @@ async function main(): Promise<void> {
   }
 
   const pool = new Piscina({
-    filename: new URL('workerEntry.mjs', import.meta.url).href,
+    filename: new URL('renderWorker.ts', import.meta.url).href,
+    name: 'renderFile',
+    execArgv: ['--import', new URL('registerLoader.mjs', import.meta.url).href],
     minThreads: 0,
     maxThreads: threadCount,
     idleTimeout: 5000,

@@ -75,7 +75,7 @@ export const layerSchema = z.discriminatedUnion('type', [
 
 const MAXIMUM_HEAD_X = 12;
 const point = z.tuple([z.number().min(-0.5).max(MAXIMUM_HEAD_X), z.number().min(-0.5).max(2)]);
-const mark = { ...paint, ...outline, blur: fractionSchema.default(0) };
+const mark = { ...paint, ...outline, blur: fractionSchema.default(0), density: fractionSchema.default(1) };
 const headX = createRangeSchema(MAXIMUM_HEAD_X);
 const headY = createRangeSchema(CHIN_MIDLINE);
 const patch = { ...mark, slant: z.number().default(0) };

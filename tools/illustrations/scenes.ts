@@ -53,7 +53,7 @@ function createHeadSideScene(specimen: Specimen, isMouthOpen: boolean): Scene {
   const spine = traceNeck(
     specimen,
     () => 0,
-    x => lerp(6, isRigid ? 30 : 62, smoothstep(0.8, 1.9, x)),
+    x => lerp(6, isRigid ? 20 : 62, smoothstep(0.8, 1.9, x)),
   );
   const viewDirection = isMouthOpen ? getViewDirection(2, 36) : getViewDirection(specimen.head.eyesOnTop ? 36 : 17, 12);
   return { meshes: createMeshes(specimen, spine, { span }, isMouthOpen), viewDirection, fill: 0.93, span };

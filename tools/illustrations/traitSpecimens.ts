@@ -33,11 +33,11 @@ const HEAD_SHAPE_TRAITS: Record<HeadShape, Trait> = {
 const SCALE_TYPE_TRAITS: Record<ScaleType, Trait> = {
   smooth: { scales: { rows: 15, gloss: 0.35 } },
   keeled: { scales: { rows: 15, keel: 1, gloss: 0.3 } },
-  granular: { build: 'blind', scales: { rows: 64, gap: 0.75, gloss: 0.4, skin: '#5c4c36' } },
+  granular: { build: 'blind', scales: { rows: 64, gap: 0.55, gloss: 0.4, skin: '#5c4c36' } },
   glossy_overlapping: { build: 'blind', color: '#62533f', scales: { rows: 26, gloss: 1 } },
   rough: {
     build: 'adder',
-    scales: { rows: 29, keel: 1, gap: 0.5, gloss: 0, skin: DARK },
+    scales: { rows: 29, keel: 1, gap: 0.35, gloss: 0, skin: DARK },
     layers: [
       { type: 'scaleMarks', part: 'base', color: DARK, opacity: 0.6 },
       { type: 'stipple', color: DARK, opacity: 0.4 },

@@ -172,7 +172,7 @@ export const BUILDS: Record<BuildName, Build> = {
     ridge: 1,
     scaleAspect: 1.6,
     neckPitch: 12,
-    scales: { rows: 15, keel: 1, gloss: 0.35, gap: 0.8, skin: '#a58a8c' },
+    scales: { rows: 15, keel: 1, gloss: 0.35, gap: 0.85, skin: '#b89a9a' },
   },
   python: {
     ...MODERATE,

@@ -56,7 +56,7 @@ function getBodySection(specimen: Specimen, distance: number, display: Display):
   return {
     halfWidth: radius * (1 + (body.hood - 1) * hood + 0.35 * throat),
     upperHeight: halfHeight * (1 + sag + 0.5 * throat),
-    lowerHeight: halfHeight * (1 - sag + 2.5 * throat),
+    lowerHeight: halfHeight * (1 - sag + 1.2 * throat) + 0.24 * head.length * throat,
     offset: -halfHeight * (sag + 0.5 * throat),
     upperExponent: lerp(2.15, 1.6, Math.max(body.ridge, hood)),
     lowerExponent: lerp(body.ventralWidth > 0 ? 2.6 : 2.1, 1.8, Math.max(hood, throat)),

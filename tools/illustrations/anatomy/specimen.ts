@@ -21,6 +21,10 @@ export interface Specimen {
   headMarks: HeadMark[];
 }
 
+/** A thicker body cannot turn tightly enough to cross itself. */
+const MINIMUM_LOOPED_SLENDERNESS = 22;
+const LOOPED_POSES: PoseName[] = ['loop', 'figureEight', 'doubleLoop'];
+
 function createHead(options: Partial<HeadOptions>, preset: HeadShape, neckRadius: number): Head {
   const { size = 1, width = 1, height = 1, eyeSize = 1 } = options;
   return {
@@ -44,9 +48,15 @@ export function createSpecimen(speciesId: string, base: Appearance, formName?: s
   const body = { ...build, ...base.body, ...form?.body };
   const headOptions = { ...base.head, ...form?.head };
   const seed = hashText(`${speciesId}/${formName ?? ''}/${form?.seed ?? base.seed ?? 0}`);
+  const pose = form?.pose ?? base.pose ?? poses[Math.floor(hashIntegers(seed, -1) * poses.length)];
+  if (LOOPED_POSES.includes(pose) && body.slenderness < MINIMUM_LOOPED_SLENDERNESS) {
+    throw new Error(
+      `${speciesId}: pose "${pose}" needs a slenderness of at least ${MINIMUM_LOOPED_SLENDERNESS}, received ${body.slenderness}`,
+    );
+  }
   return {
     seed,
-    pose: form?.pose ?? base.pose ?? poses[Math.floor(hashIntegers(seed, -1) * poses.length)],
+    pose,
     length: body.slenderness * 2,
     body,
     head: createHead(headOptions, HEAD_SHAPE_PRESETS[headOptions.shape ?? headShape], body.neckRadius),

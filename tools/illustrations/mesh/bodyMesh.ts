@@ -89,9 +89,7 @@ export function createStraightMesh(specimen: Specimen, { span, display }: MeshOp
   const middle = span ? 120 : 48;
   const mesh = createMesh('skin', positions.length, middle * 2 + 1);
   const { vertices } = mesh;
-  const forEachRing = (getPoint: (ring: number) => void): void => positions.forEach((_, ring) => getPoint(ring));
-  forEachRing(ring => {
-    const x = positions[ring];
+  positions.forEach((x, ring) => {
     const distance = getAxialPosition(specimen, x) * specimen.head.length;
     const section = getSection(specimen, distance, display);
     for (let column = 0; column <= middle; column++) {
@@ -108,13 +106,13 @@ export function createStraightMesh(specimen: Specimen, { span, display }: MeshOp
       }
     }
   });
-  forEachRing(ring => measureRing(specimen, mesh, ring));
+  positions.forEach((_, ring) => measureRing(specimen, mesh, ring));
   const socket = createEyeSocket(specimen);
-  forEachRing(ring => {
+  positions.forEach((x, ring) => {
     for (let column = 0; column < mesh.columnCount; column++) {
       const offset = getVertexOffset(mesh, ring, column);
       const { displacement, u, v } =
-        positions[ring] < 0.9
+        x < 0.9
           ? shapeEyeSocket(socket, [vertices[offset], Math.abs(vertices[offset + 1]), vertices[offset + 2]])
           : OUTSIDE_SOCKET;
       vertices[offset] += displacement[0];

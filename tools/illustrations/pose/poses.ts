@@ -1,6 +1,6 @@
 import { getSection } from '../anatomy/sections';
 import type { Specimen } from '../anatomy/specimen';
-import { getBump, getLength, lerp, smoothstep, toRadians } from '../math/scalar';
+import { clamp, getBump, getLength, lerp, smoothstep, toRadians } from '../math/scalar';
 import { fitGroundPath } from './groundPath';
 import { POSE_LAYOUTS, REARED_LAYOUT } from './poseLayouts';
 import { SPINE_NODE_COUNT, traceSpine, type Spine } from './spine';
@@ -15,7 +15,9 @@ const REARED_LENGTH = 6.3;
 function settleSpine(specimen: Specimen, spine: Spine, raisedLength: number): Spine {
   const [xs, ys, tracedZs] = spine.coordinates;
   const spacing = spine.length / (SPINE_NODE_COUNT - 1);
-  const sections = xs.map((_, index) => getSection(specimen, Math.max(index * spacing, specimen.head.length * 0.8)));
+  const sections = xs.map((_, index) =>
+    getSection(specimen, clamp(index * spacing, specimen.head.length * 0.8, spine.length - 1.8)),
+  );
   const depths = sections.map(section => section.lowerHeight - section.offset);
   const restingZs = tracedZs.map(
     (z, index) => z - tracedZs[SPINE_NODE_COUNT - 1] + depths[Math.max(index, Math.round(raisedLength / spacing))],

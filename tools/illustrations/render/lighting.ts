@@ -72,9 +72,9 @@ export function shadeSample(
   const film = iridescence * gloss * 0.04 * smoothstep(0.3, 0.02, highlightGap) * keyVisibility;
   const filmPhase = smoothstep(0.02, 0.16, highlightGap);
   const shade = exposure * contour;
-  const red = sample.red * sample.red * (direct * 1.03 + ambient * 0.98 + bounce * 1.1);
+  const red = sample.red * sample.red * (direct * 1.01 + ambient * 1.07 + bounce * 1.25);
   const green = sample.green * sample.green * (direct + ambient + bounce);
-  const blue = sample.blue * sample.blue * (direct * 0.95 + ambient * 1.04 + bounce * 0.8);
+  const blue = sample.blue * sample.blue * (direct * 0.98 + ambient * 0.98 + bounce * 0.8);
   pixels[offset] = encodeChannel((red + specular * 0.96 + film * filmPhase) * shade);
   pixels[offset + 1] = encodeChannel((green + specular + film * 0.45 * (1 - filmPhase)) * shade);
   pixels[offset + 2] = encodeChannel((blue + specular * 1.06 + film * 1.3) * shade);

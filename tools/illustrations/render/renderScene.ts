@@ -48,7 +48,7 @@ export async function renderScene(specimen: Specimen, scene: Scene, size: Output
   const shadows = renderShadows(scene.meshes, lighting.key, scene.span ? lighting.sky : [0, 0, 1]);
   scene.meshes.forEach(mesh => bakeShadows(mesh, shadows));
   const pixels = shadePixels(specimen, scene, camera, lighting);
-  const snake = sharp(pixels, { raw: { ...sampledSize, channels: 4 } }).resize(width, height);
+  const snake = sharp(pixels, { raw: { ...sampledSize, channels: 4 } }).resize(width, height, { kernel: 'mitchell' });
   if (scene.span) {
     return snake;
   }

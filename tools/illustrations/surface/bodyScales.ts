@@ -70,7 +70,7 @@ export function sampleBodyScale(
   const bodyWeight = smoothstep(0.9, 2, sample.x);
   const skew = scales.oblique * bodyWeight * 2.2 * Math.min(arc / ventralArc, 0.8);
   const position = vertex[SCALE_INDEX] + skew;
-  const size = 1 - 0.47 * Math.sqrt(clamp(scales.gap * bodyWeight * bodyWeight + vertex[STRETCH] * 0.45));
+  const size = 1 - 0.56 * Math.sqrt(clamp(scales.gap * bodyWeight + vertex[STRETCH] * 0.55));
   const pointedness = body.ventralWidth > 0 ? 0.27 + 0.1 * scales.keel : 0.05;
   const creviceDepth = body.ventralWidth > 0 ? 0.42 + 0.2 * scales.keel : 0.3;
   const firstColumn = Math.floor(position * 2) - 1;
@@ -110,7 +110,7 @@ export function sampleBodyScale(
     sample.exposure *= 1 + keel * (0.3 * getBump(0, 0.13, v) - 0.16 * getBump(0.2, 0.16, v));
     return;
   }
-  sample.exposure = lerp(0.62, 1, smoothstep(0, 0.22, clearance));
+  sample.exposure = lerp(0.7, 1, smoothstep(0, 0.16, clearance));
   if (ventralArc < 0.98 && arc > ventralArc - 0.05) {
     sampleVentralPlate(vertex, sample);
   } else {

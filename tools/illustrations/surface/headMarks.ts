@@ -2,7 +2,7 @@ import { blendColor, parseColor } from '../math/color';
 import { sampleNoise } from '../math/random';
 import { getLength, smoothstep } from '../math/scalar';
 import { CHIN_MIDLINE, type HeadMark } from '../patternSchema';
-import { getPigmentDensity, getSpanWeight, type Painter } from './patternLayers';
+import { getPigmentDensity, getSpanWeight, type Painter } from './paint';
 import { isInsidePolygon, measureOutline, type OutlineDistance } from './polygon';
 
 type ShapeMark = Exclude<HeadMark, { type: 'sutures' }>;
@@ -74,6 +74,10 @@ export function createHeadMarkPainter(mark: HeadMark): Painter {
       const outlineCoverage = smoothstep(softness, -softness, distance - mark.outlineWidth * OUTLINE_WIDTH);
       blendColor(sample, outlineColor, mark.opacity * outlineCoverage * (1 - coverage));
     }
-    blendColor(sample, color, mark.opacity * coverage * getPigmentDensity(sample));
+    const flecks =
+      mark.density < 1
+        ? smoothstep(0.65, 0.95, sampleNoise(sample.x * 34, sample.y * 15 * sample.side) + mark.density * 1.5)
+        : 1;
+    blendColor(sample, color, mark.opacity * coverage * flecks * getPigmentDensity(sample));
   };
 }

@@ -6,10 +6,12 @@ import { ARC, CHART_X, CHART_Y, VENTRAL_ARC, type Mesh } from '../mesh/mesh';
 import { BELLY_MIDLINE } from '../patternSchema';
 import { computeRowDensities, sampleBodyScale } from './bodyScales';
 import { createEyePainter } from './eye';
+import { createFigurePainter } from './figureLayers';
 import { createHeadMarkPainter } from './headMarks';
 import { createShieldSampler, sampleOpenings } from './headShields';
-import { createLayerPainter, type Painter } from './patternLayers';
+import { FLANK_LENGTH, type Painter } from './paint';
 import type { SurfaceSample } from './surfaceSample';
+import { createTexturePainter } from './textureLayers';
 
 export type Material = (vertex: Float64Array, sample: SurfaceSample) => void;
 
@@ -21,8 +23,7 @@ function locateSample({ head, length, scales }: Specimen, vertex: Float64Array, 
   const x = vertex[CHART_X];
   const y = Math.abs(vertex[CHART_Y]);
   const arc = Math.abs(vertex[ARC]);
-  const ventralArc = vertex[VENTRAL_ARC] < 0.9 ? vertex[VENTRAL_ARC] : 0.9;
-  const bellyArc = vertex[VENTRAL_ARC] === 1 ? DEFAULT_VENTRAL_ARC : ventralArc;
+  const bellyArc = vertex[VENTRAL_ARC] === 1 ? DEFAULT_VENTRAL_ARC : Math.min(vertex[VENTRAL_ARC], 0.9);
   const bodyAcross = arc < bellyArc ? arc / bellyArc : lerp(1, BELLY_MIDLINE, (arc - bellyArc) / (1 - bellyArc));
   const headAcross = y * 0.87 + 0.17 * smoothstep(0.98, 1.02, y) * (1.5 - y) * 2;
   sample.x = x;
@@ -43,7 +44,12 @@ export function createPatternPainter(specimen: Specimen): Painter {
   const [backColor, bellyColor] = [parseColor(specimen.color), parseColor(specimen.belly)];
   const bodyLength = specimen.length - specimen.head.length;
   const painters = [
-    ...specimen.layers.map((layer, index) => createLayerPainter(layer, bodyLength, specimen.seed + index * 37)),
+    ...specimen.layers.map((layer, index) => {
+      const seed = specimen.seed + index * 37;
+      return 'head' in layer
+        ? createTexturePainter(layer, bodyLength, seed)
+        : createFigurePainter(layer, bodyLength, seed);
+    }),
     ...specimen.headMarks.map(createHeadMarkPainter),
   ];
   return sample => {
@@ -58,7 +64,7 @@ export function createPatternPainter(specimen: Specimen): Painter {
 /** Varies the tone from patch to patch, from scale to scale and within each scale. */
 function weatherSample({ head, seed }: Specimen, sample: SurfaceSample): void {
   const axial = sample.x * head.length + (seed & 127);
-  const lateral = sample.across * sample.side * 2.4;
+  const lateral = sample.across * sample.side * FLANK_LENGTH;
   const patch = 0.75 * sampleNoise(axial * 0.3, lateral * 0.45) + 0.4 * sampleNoise(axial * 1.7, lateral * 1.7);
   const grain = sampleNoise(axial * 11, lateral * 15);
   const scaleTone = (hashIntegers(sample.scaleId, 5) - 0.5) * (sample.kind === 'scale' ? 0.13 : 0.05);
