@@ -58,6 +58,7 @@ export const POSE_NAMES = [
   'doubleLoop',
   'serpentine',
   'pile',
+  'alert',
   'swim',
 ] as const;
 const VIEW_NAMES = ['body', 'head', 'scales', 'headTop', 'hood', 'inflated', 'gape'] as const;

@@ -19,6 +19,6 @@ export async function renderFile({ job, outputDirectory }: RenderTask): Promise<
   const filePath = path.join(outputDirectory, job.asset);
   const image = await renderScene(job.specimen, createScene(job.specimen, job.scene), job.size);
   await mkdir(path.dirname(filePath), { recursive: true });
-  await image.webp({ quality: 72, alphaQuality: 75, effort: 3 }).toFile(filePath);
+  await image.webp({ quality: 70, alphaQuality: 75, effort: 3 }).toFile(filePath);
   return performance.now() - startTime;
 }

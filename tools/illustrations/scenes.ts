@@ -124,7 +124,7 @@ export function createScene(specimen: Specimen, name: SceneName): Scene {
     case 'inflated':
       return createInflatedScene(specimen);
     case 'scales':
-      return createMidbodyScene(specimen, [62, -72], 7.6, 0.96);
+      return createMidbodyScene(specimen, [44, -72], 7.6, 0.96);
     case 'back':
       return createMidbodyScene(specimen, [78], 6, 1.02);
     case 'skin':

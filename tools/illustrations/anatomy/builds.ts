@@ -70,7 +70,7 @@ const WHIP: Build = {
   neckRadius: 0.68,
   scaleAspect: 2.4,
   neckPitch: 50,
-  poses: ['serpentine', 'meander', 'figureEight', 'loop'],
+  poses: ['alert', 'serpentine', 'alert', 'loop', 'pile'],
   scales: { rows: 17, keel: 0, gloss: 0.35 },
 };
 const TREE: Build = {
@@ -147,7 +147,7 @@ export const BUILDS: Record<BuildName, Build> = {
     headShape: 'coffin',
     neckRadius: 0.7,
     neckPitch: 60,
-    poses: ['doubleLoop', 'figureEight'],
+    poses: ['alert', 'doubleLoop'],
     scales: { rows: 23, keel: 0, gloss: 0.4, oblique: 0.8 },
   },
   whip: WHIP,

@@ -38,7 +38,7 @@ function sculptHead(specimen: Specimen, section: Section, x: number, y: number, 
   const snout = smoothstep(0.3 + head.snoutRounding, -0.06, axial);
   const height = (point[2] - section.offset) / (head.heights[0] * head.length);
   const projection = height > 0 ? Math.sin((Math.PI / 2) * clamp(height / 0.62)) : Math.max(height, -1) * 0.3;
-  point[0] -= head.length * head.overhang * projection * snout;
+  point[0] -= head.length * Math.max(head.overhang, head.snoutTilt * 0.1) * projection * snout;
   point[2] += head.length * head.snoutTilt * 0.13 * Math.max(projection, 0) * snout ** 4;
   if (head.rostralLength > 0.15) {
     const shieldEdge = head.rostralLength * (1 - 0.35 * y);

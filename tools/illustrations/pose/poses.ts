@@ -48,9 +48,12 @@ function settleSpine(specimen: Specimen, spine: Spine, raisedLength: number): Sp
   return { ...spine, coordinates: [xs, ys, zs] };
 }
 
-/** Returns the camera's angle above the ground, in degrees. A sea snake is seen from low down to show its paddle. */
+/** Returns the camera's angle above the ground, in degrees. A low angle shows a paddle or a raised head. */
 export function getRestingElevation({ body }: Specimen): number {
-  return body.tailTip === 'paddle' ? 34 : 48;
+  if (body.tailTip === 'paddle') {
+    return 34;
+  }
+  return body.neckPitch >= 50 ? 41 : 47;
 }
 
 /** Returns the least gap in the image between the head's axis and the axis of a coil behind it. */
@@ -69,7 +72,7 @@ function getHeadClearance(specimen: Specimen, { coordinates: [xs, ys, zs], lengt
 
 function raiseNeck(specimen: Specimen, getHeading: (distance: number) => number, neckPitch: number): Spine {
   const { head } = specimen;
-  const neckLength = Math.min(head.length * 3, specimen.length * 0.14);
+  const neckLength = Math.min(head.length * 4, specimen.length * 0.15);
   const raisedLength = head.length * 0.8 + neckLength;
   const getPitch = (distance: number): number =>
     toRadians(neckPitch) *

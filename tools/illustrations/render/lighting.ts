@@ -58,10 +58,10 @@ export function shadeSample(
   const ambientVisibility = vertex[AMBIENT_VISIBILITY];
   const keyVisibility = vertex[KEY_VISIBILITY];
   const direct = 0.7 * clamp((keyCosine + 0.08) / 1.08) * keyVisibility;
-  const ambient = (0.3 + 0.14 * skyCosine) * lerp(0.2, 1, ambientVisibility) + 0.08 * viewCosine;
-  const bounce = 0.13 * clamp(0.35 - skyCosine);
+  const ambient = (0.3 + 0.14 * skyCosine) * lerp(0.3, 1, ambientVisibility) + 0.08 * viewCosine;
+  const bounce = 0.24 * clamp(0.55 - skyCosine);
   // A darker contour separates a pale snake from the pale backdrop.
-  const contour = lerp(0.55, 1, smoothstep(0.02, 0.42, baseX * view[0] + baseY * view[1] + baseZ * view[2]));
+  const contour = lerp(0.55, 1, smoothstep(0.02, 0.36, baseX * view[0] + baseY * view[1] + baseZ * view[2]));
   const skyReflection = smoothstep(0.35, 0.95, 2 * viewCosine * skyCosine - 0.67) * ambientVisibility;
   const grazing = (1 - viewCosine) * (1 - viewCosine) * clamp(skyCosine + 0.4) * ambientVisibility;
   const broadGlint = (0.028 + 0.03 * gloss) * Math.exp(-highlightGap * 9);

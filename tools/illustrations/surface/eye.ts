@@ -36,7 +36,8 @@ export function createEyePainter({ head }: Specimen): (vertex: Float64Array, sam
       return;
     }
     if (head.scalation === 'blind') {
-      blendColor(sample, PUPIL_COLOR, 0.8 * smoothstep(1.2, 0.5, radius));
+      blendColor(sample, PUPIL_RING_COLOR, 0.16 * smoothstep(1.5, 1, radius));
+      blendColor(sample, PUPIL_COLOR, 0.92 * smoothstep(1.2, 0.5, radius));
       return;
     }
     const aperture = Math.max(radius, v + head.brow * (0.27 - 0.1 * u));

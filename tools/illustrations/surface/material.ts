@@ -68,13 +68,13 @@ function weatherSample({ head, seed }: Specimen, sample: SurfaceSample): void {
   const patch = 0.75 * sampleNoise(axial * 0.3, lateral * 0.45) + 0.4 * sampleNoise(axial * 1.7, lateral * 1.7);
   const grain = sampleNoise(axial * 11, lateral * 15);
   const scaleTone = (hashIntegers(sample.scaleId, 5) - 0.5) * (sample.kind === 'scale' ? 0.13 : 0.05);
-  const strength = sample.across > 1 ? 0.5 : 1;
+  const strength = sample.across > 1 ? 0.4 : 1;
   scaleColor(
     sample,
     1 + strength * (0.06 * patch + 0.03 * grain + scaleTone + 0.09 * (0.55 - sample.edge * sample.edge)),
   );
-  sample.red *= 1 + 0.025 * patch + 0.15 * scaleTone;
-  sample.blue *= 1 - 0.04 * patch;
+  sample.red *= 1 + strength * (0.02 * patch + 0.1 * scaleTone);
+  sample.blue *= 1 - strength * 0.03 * patch;
   sample.gloss *= 1 + 0.22 * grain + 2 * scaleTone;
 }
 
