@@ -29,7 +29,7 @@ sections:
     Warm pink, orange or reddish-brown tones set this species apart from the greyer Rhombic Egg-eater. A darker band
     along the backbone is interrupted by whitish patches, and thin bars run down the sides. A series of fine chevrons
     crosses the nape. The markings are faint in some adults and are already present at hatching. The eye has an upright
-    pupil and the mouth is pink inside. Night adders are thicker, with a single heavy V.
+    pupil and the mouth is pink inside. Night adders are thicker, usually with a single heavy V.
   habitat: >-
     Evergreen lowland and dune forest, in separate patches in northern Zululand, coastal Mozambique and the eastern
     border of Zimbabwe. Its main range lies further north, up to Kenya.

@@ -33,7 +33,7 @@ sections:
     look. Hatchlings are as boldly marked as adults.
 
 
-    The dangerous Coral Shield Cobra is also orange and black, but is stockier, with black marks on its head and a large
+    The dangerous Coral Shield Cobra is often orange and black too, but is always stockier, with a large
     shield on its nose.
   habitat: >-
     Bushveld, lowland forest and rocky hills from KwaZulu-Natal northwards, across Zimbabwe and Botswana into Namibia,

@@ -34,7 +34,7 @@ sections:
 
 
     Few exceed 70 cm. Size alone is no guarantee, because a young Green Mamba is just as slim; the mamba has a longer,
-    flat-sided head and a pale green belly. A green Boomslang has rough scales.
+    flat-sided head. A green Boomslang has rough scales.
   habitat: >-
     Reed beds, vleis, farm dams and stream banks in the better-watered east, from the Eastern Cape through
     KwaZulu-Natal, Eswatini and the northern provinces to Zimbabwe and Mozambique, and up the Zambezi to the Chobe area.

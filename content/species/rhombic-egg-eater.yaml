@@ -32,7 +32,7 @@ sections:
     highveld. Hatchlings are marked like their parents.
 
 
-    The dangerous Rhombic Night Adder is very similar, but is stouter, with round pupils and one bold V on the head
+    The dangerous Rhombic Night Adder is very similar, but is stouter, with round pupils and usually one V on the head
     itself. This account includes *Dasypeltis loveridgei*, a western form centred on Namibia and recently recognised as
     a species.
   habitat: >-
