@@ -5,7 +5,7 @@ import { useServices } from './ServicesContext';
 import type { LocalityRequest } from './useLocalityRequest';
 
 const FAILURE_TEXTS = {
-  denied: { title: 'Location is turned off for Nyoka', message: 'Allow it in Settings, or choose the place yourself.' },
+  denied: { title: 'Location is off or not allowed', message: 'Turn it on in Settings, or choose the place yourself.' },
   unavailable: { title: 'Location unavailable', message: 'Try again under open sky, or choose the place yourself.' },
   outside_region: {
     title: 'You are outside the area this guide covers',

@@ -8,7 +8,7 @@ import { SpeciesSearchList } from '../components/SpeciesSearchList';
 import { StackHeader } from '../components/StackHeader';
 import type { StackScreenProps } from '../navigation/routes';
 import type { Species } from '../species/schema';
-import { fillSlot, selectSlots } from '../store/compareSlice';
+import { setSlot, selectSlots } from '../store/compareSlice';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
 import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 
@@ -27,7 +27,7 @@ export function ComparePickerScreen({ navigation, route }: StackScreenProps<'Com
     if (species.id === otherSpeciesId) {
       setIsRefused(true);
     } else {
-      dispatch(fillSlot({ slot, speciesId: species.id }));
+      dispatch(setSlot({ slot, speciesId: species.id }));
       navigation.goBack();
     }
   }

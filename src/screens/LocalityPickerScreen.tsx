@@ -49,7 +49,7 @@ export function LocalityPickerScreen({ navigation, route }: StackScreenProps<'Lo
     <Screen>
       <StackHeader title="Choose a place" onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
-        <Section title="Tap the map" hint="A point narrows the list more than a province or country does.">
+        <Section title="Tap the map" hint="A point gives the shortest list.">
           <View
             testID="locality-map"
             onLayout={({ nativeEvent }) => setMapSize(nativeEvent.layout)}

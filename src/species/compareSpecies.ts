@@ -51,15 +51,12 @@ export function compareSpecies(pair: SpeciesPair): ComparisonRow[] {
   ];
 }
 
-/** Pairs each of the best-known harmless snakes with a best-known dangerous snake that people take it for. */
-export function findCommonConfusions(speciesList: Species[]): SpeciesPair[] {
-  const bestKnown = speciesList.filter(species => species.inReducedEdition);
-  return bestKnown
-    .filter(species => species.dangerLevel === 'harmless')
-    .flatMap(harmless =>
-      bestKnown
-        .filter(other => other.dangerLevel === 'dangerous' && harmless.similarSpeciesIds.includes(other.id))
-        .slice(0, 2)
-        .map((dangerous): SpeciesPair => [dangerous, harmless]),
-    );
-}
+/** The mistakes that people make most often. Both editions hold all of these species. */
+export const COMMON_CONFUSIONS: [speciesIdA: string, speciesIdB: string][] = [
+  ['boomslang', 'spotted-bush-snake'],
+  ['rhombic-night-adder', 'rhombic-egg-eater'],
+  ['cape-cobra', 'mole-snake'],
+  ['green-mamba', 'boomslang'],
+  ['rhombic-night-adder', 'herald-snake'],
+  ['rinkhals', 'mozambique-spitting-cobra'],
+];

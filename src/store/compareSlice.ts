@@ -10,17 +10,16 @@ export const compareSlice = createSlice({
   name: 'compare',
   initialState,
   reducers: {
-    fillSlot(state, { payload }: PayloadAction<{ slot: CompareSlot; speciesId: string }>) {
+    setSlot(state, { payload }: PayloadAction<{ slot: CompareSlot; speciesId: string | null }>) {
       state[payload.slot] = payload.speciesId;
     },
     setSlots: (_state, { payload }: PayloadAction<CompareState>) => payload,
     swapSlots: state => ({ A: state.B, B: state.A }),
-    clearSlots: () => initialState,
   },
   selectors: {
     selectSlots: state => state,
   },
 });
 
-export const { fillSlot, setSlots, swapSlots, clearSlots } = compareSlice.actions;
+export const { setSlot, setSlots, swapSlots } = compareSlice.actions;
 export const { selectSlots } = compareSlice.selectors;

@@ -5,7 +5,7 @@ export const LIGHT_COLORS = {
   surface: '#FFFFFF',
   surfaceMuted: '#F0EBDD',
   divider: '#E3DDCD',
-  outline: '#878B7E',
+  outline: '#7E8275',
   text: '#1D231C',
   textSecondary: '#5C6357',
   primary: '#24503A',

@@ -12,7 +12,7 @@ import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 
-const FAILURE_TITLES = { denied: 'Location is turned off for Nyoka', unavailable: 'Location unavailable' };
+const FAILURE_TITLES = { denied: 'Location is off or not allowed', unavailable: 'Location unavailable' };
 
 export function CoordinatesCard(): ReactElement {
   const dispatch = useAppDispatch();

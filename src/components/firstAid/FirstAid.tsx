@@ -38,7 +38,9 @@ export function FirstAid({ onBack }: { onBack(): void }): ReactElement {
           <AppText role="heading" variant="title" color="dangerous">
             Go to hospital even if you feel well
           </AppText>
-          <AppText>Some venoms show no signs for hours. Move away from the snake and keep still.</AppText>
+          <AppText>
+            Some venoms show no signs for hours. Get away from the snake, and keep the bitten limb still.
+          </AppText>
           <Button
             variant="surface"
             size="small"

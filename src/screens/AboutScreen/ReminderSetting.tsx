@@ -1,17 +1,16 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, Switch, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
-import { Touchable } from '../../components/Touchable';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectSettings, setExportReminder } from '../../store/settingsSlice';
-import { createThemedStyles } from '../../theme/createThemedStyles';
-import { RADIUS, SPACING } from '../../theme/metrics';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 
 export function ReminderSetting(): ReactElement {
   const dispatch = useAppDispatch();
-  const styles = useStyles();
+  const { colors } = useTheme();
   const { exportReminder } = useAppSelector(selectSettings);
   const [hasSaveFailed, setHasSaveFailed] = useState(false);
 
@@ -21,32 +20,29 @@ export function ReminderSetting(): ReactElement {
 
   return (
     <Card>
-      <Touchable
-        role="switch"
-        aria-label="Export reminder"
-        aria-checked={exportReminder}
-        onPress={() => saveSetting(!exportReminder)}
-        style={styles.row}
-      >
+      {/* The whole row is the touch target. A screen reader reaches the switch itself. */}
+      <Pressable accessible={false} tabIndex={-1} onPress={() => saveSetting(!exportReminder)} style={styles.row}>
         <View style={styles.text}>
           <AppText variant="bodyStrong">Export reminder</AppText>
           <AppText variant="small" color="textSecondary">
             Remind me in My List when sightings have gone 30 days without an export.
           </AppText>
         </View>
-        <View style={[styles.track, exportReminder && styles.enabledTrack]}>
-          <View style={styles.thumb} />
-        </View>
-      </Touchable>
+        <Switch
+          aria-label="Export reminder"
+          value={exportReminder}
+          onValueChange={saveSetting}
+          trackColor={{ false: colors.outline, true: colors.primary }}
+          thumbColor={colors.surface}
+          ios_backgroundColor={colors.outline}
+        />
+      </Pressable>
       {hasSaveFailed && <Notice tone="danger" isAlert title="Couldn't save – try again" />}
     </Card>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-  track: { width: 52, padding: 3, borderRadius: RADIUS.full, backgroundColor: colors.outline },
-  enabledTrack: { alignItems: 'flex-end', backgroundColor: colors.primary },
-  thumb: { width: 26, height: 26, borderRadius: RADIUS.full, backgroundColor: colors.onPrimary },
-}));
+});

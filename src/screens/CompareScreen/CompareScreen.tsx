@@ -6,14 +6,19 @@ import { TabHeader } from '../../components/TabHeader';
 import { selectSlots } from '../../store/compareSlice';
 import { useAppSelector } from '../../store/hooks';
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { Comparison } from './Comparison';
+import { NameRow } from './NameRow';
 import { SlotRow } from './SlotRow';
 import { CommonConfusions, LookAlikeSuggestions } from './suggestions';
 
 const MAX_COMPARISON_WIDTH = 960;
+/** The names stay in view, so that a column is never read for the wrong snake. */
+const NAME_ROW_INDEX = 1;
 
 export function CompareScreen(): ReactElement {
   const { getSpecies } = useGuide();
+  const { isLargeText } = useTheme();
   const slots = useAppSelector(selectSlots);
   const speciesA = slots.A === null ? null : getSpecies(slots.A);
   const speciesB = slots.B === null ? null : getSpecies(slots.B);
@@ -26,8 +31,13 @@ export function CompareScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Compare" />
-      <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
+      <ScrollView
+        ref={scrollViewRef}
+        stickyHeaderIndices={isLargeText ? undefined : [NAME_ROW_INDEX]}
+        contentContainerStyle={styles.content}
+      >
         <SlotRow speciesA={speciesA} speciesB={speciesB} />
+        <NameRow speciesA={speciesA} speciesB={speciesB} />
         {speciesA && speciesB && <Comparison pair={[speciesA, speciesB]} />}
         {speciesA && !speciesB && <LookAlikeSuggestions species={speciesA} emptySlot="B" />}
         {!speciesA && speciesB && <LookAlikeSuggestions species={speciesB} emptySlot="A" />}
@@ -42,7 +52,6 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: MAX_COMPARISON_WIDTH,
     alignSelf: 'center',
-    gap: SPACING.lg,
     paddingHorizontal: SPACING.lg,
     paddingBottom: SPACING.xl,
   },

@@ -6,17 +6,20 @@ import { DangerBadge } from '../../components/DangerBadge';
 import { Deferred } from '../../components/Deferred';
 import { useGuide } from '../../components/GuideProvider';
 import { Section } from '../../components/Section';
-import { SpeciesRow } from '../../components/SpeciesRow';
+import { ROW_THUMBNAIL_WIDTH, SpeciesRow } from '../../components/SpeciesRow';
 import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
-import { findCommonConfusions } from '../../species/compareSpecies';
+import { COMMON_CONFUSIONS } from '../../species/compareSpecies';
 import type { Species } from '../../species/schema';
-import { fillSlot, setSlots, type CompareSlot } from '../../store/compareSlice';
+import { setSlot, setSlots, type CompareSlot } from '../../store/compareSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
+
+/** The picker lists every look-alike first, for the few species that have more. */
+const MAX_SUGGESTION_COUNT = 15;
 
 interface LookAlikeSuggestionsProps {
   species: Species;
@@ -32,7 +35,7 @@ export function LookAlikeSuggestions({ species, emptySlot }: LookAlikeSuggestion
     if (isLocked(lookAlike)) {
       navigation.navigate('LockedSpecies', { speciesId: lookAlike.id });
     } else {
-      dispatch(fillSlot({ slot: emptySlot, speciesId: lookAlike.id }));
+      dispatch(setSlot({ slot: emptySlot, speciesId: lookAlike.id }));
     }
   }
 
@@ -40,7 +43,7 @@ export function LookAlikeSuggestions({ species, emptySlot }: LookAlikeSuggestion
     <Section title="Its look-alikes" hint={`Snakes that people confuse with the ${species.commonName}.`}>
       <Deferred>
         <View>
-          {species.similarSpeciesIds.map(speciesId => (
+          {species.similarSpeciesIds.slice(0, MAX_SUGGESTION_COUNT).map(speciesId => (
             <SpeciesRow key={speciesId} species={getSpecies(speciesId)} onPress={selectLookAlike} />
           ))}
         </View>
@@ -52,12 +55,12 @@ export function LookAlikeSuggestions({ species, emptySlot }: LookAlikeSuggestion
 export function CommonConfusions(): ReactElement {
   const styles = useStyles();
   const dispatch = useAppDispatch();
-  const { unlockedSpecies } = useGuide();
+  const { getSpecies } = useGuide();
   const { isLargeText } = useTheme();
   return (
-    <Section title="Often confused" hint="Choose any two species above, or start with one of these pairs.">
+    <Section title="Often confused" hint="Or start with one of these pairs.">
       <Deferred>
-        {findCommonConfusions(unlockedSpecies).map(([a, b]) => (
+        {COMMON_CONFUSIONS.map(speciesIds => speciesIds.map(getSpecies)).map(([a, b]) => (
           <Touchable
             key={`${a.id} ${b.id}`}
             role="button"
@@ -67,7 +70,7 @@ export function CommonConfusions(): ReactElement {
           >
             {[a, b].map(species => (
               <View key={species.id} style={[styles.side, !isLargeText && styles.column]}>
-                <Thumbnail asset={species.thumbnail} width={PAIR_THUMBNAIL_WIDTH} />
+                <Thumbnail asset={species.thumbnail} width={ROW_THUMBNAIL_WIDTH} />
                 <AppText variant="smallStrong">{species.commonName}</AppText>
                 <DangerBadge level={species.dangerLevel} />
               </View>
@@ -78,8 +81,6 @@ export function CommonConfusions(): ReactElement {
     </Section>
   );
 }
-
-const PAIR_THUMBNAIL_WIDTH = 120;
 
 const useStyles = createThemedStyles(colors => ({
   pair: {

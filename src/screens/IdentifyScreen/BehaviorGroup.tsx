@@ -22,7 +22,7 @@ function BehaviorChip({ behavior }: { behavior: Behavior }): ReactElement {
 
 export function BehaviorGroup(): ReactElement {
   return (
-    <Section title={GROUP_LABELS.behaviors} hint="A snake that looks dead may be shamming, and can bite.">
+    <Section title={GROUP_LABELS.behaviors} hint="A snake that looks dead can still bite.">
       <ChipRow>
         {BEHAVIORS.map(behavior => (
           <BehaviorChip key={behavior} behavior={behavior} />

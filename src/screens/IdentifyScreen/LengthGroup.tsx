@@ -52,7 +52,7 @@ function LengthOption({ lengthClass }: { lengthClass: LengthClass }): ReactEleme
 
 export function LengthGroup(): ReactElement {
   return (
-    <Section title={GROUP_LABELS.lengths} hint="People tend to overestimate. Young snakes are included.">
+    <Section title={GROUP_LABELS.lengths} hint="Your best guess. Young snakes count too.">
       {LENGTH_CLASSES.map(lengthClass => (
         <LengthOption key={lengthClass} lengthClass={lengthClass} />
       ))}
@@ -78,7 +78,7 @@ const useStyles = createThemedStyles(colors => ({
     height: 22,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: RADIUS.full,
+    borderRadius: 6,
     borderWidth: 1,
     borderColor: colors.outline,
   },

@@ -30,7 +30,9 @@ export function LocalityGroup(): ReactElement {
 
   return (
     <View style={styles.group}>
-      <AppText color="textSecondary">Stay five metres away. Choose only what you saw.</AppText>
+      <AppText variant="small" color="textSecondary">
+        Stay five metres away. Choose only what you saw.
+      </AppText>
       <Section title={GROUP_LABELS.locality}>
         <ChipRow>
           {locality ? (

@@ -43,7 +43,7 @@ export function HeadShapeGroup(): ReactElement {
     <IllustratedGroup
       assetPrefix="head_shape"
       choices={HEAD_SHAPES.map(value => ({ group: 'headShapes', value }))}
-      hint="Head shape does not tell you whether a snake is venomous."
+      hint="Shape is no guide to venom."
     />
   );
 }

@@ -52,7 +52,7 @@ export function LengthDiagram({ averageCm, maxCm }: LengthDiagramProps): ReactEl
         </Svg>
       </View>
       <AppText variant="caption" color="textSecondary">
-        Average and maximum length, beside a person {PERSON_HEIGHT_CM / 100} m tall
+        Both lengths beside a person {PERSON_HEIGHT_CM / 100} m tall
       </AppText>
     </View>
   );

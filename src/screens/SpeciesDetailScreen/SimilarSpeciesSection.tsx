@@ -13,7 +13,7 @@ import type { Species } from '../../species/schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 
-const COLLAPSED_COUNT = 4;
+const COLLAPSED_COUNT = 5;
 
 export function SimilarSpeciesSection({ species }: { species: Species }): ReactElement {
   const styles = useStyles();

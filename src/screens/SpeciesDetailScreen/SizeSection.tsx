@@ -40,7 +40,7 @@ export function SizeSection({ species }: { species: Species }): ReactElement {
 }
 
 const factStyles = StyleSheet.create({
-  fact: { flexGrow: 1, minWidth: '45%' },
+  fact: { flexGrow: 1, minWidth: '48%' },
 });
 
 const useStyles = createThemedStyles(colors => ({

@@ -12,6 +12,7 @@ import { SECTION_NAMES, type Species } from '../../species/schema';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { FONTS } from '../../theme/typography';
 import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNotice';
+import { LastSightingNotice } from './LastSightingNotice';
 import { NamesSection } from './NamesSection';
 import { RangeSection } from './RangeSection';
 import { SimilarSpeciesSection } from './SimilarSpeciesSection';
@@ -39,6 +40,7 @@ export const SpeciesAccount = memo(function SpeciesAccount({ species }: { specie
         <BulletList items={species.keyFeatures} icon={Eye} />
       </Section>
       <Deferred>
+        <LastSightingNotice speciesId={species.id} />
         <SizeSection species={species} />
         <RangeSection species={species} />
         {SECTION_NAMES.map(name => (
