@@ -1,12 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Species } from '../species/schema';
 import { matchSpeciesNames } from '../species/searchSpecies';
 import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 import { EmptyState } from './EmptyState';
 import { useGuide } from './GuideProvider';
+import { RowList } from './RowList';
 import { SearchField } from './SearchField';
 import { getSearchNote, NearSpellingNotice } from './searchFeedback';
 import { SpeciesRow } from './SpeciesRow';
@@ -24,22 +24,21 @@ interface SpeciesSearchListProps {
 export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSearchListProps): ReactElement {
   const { catalog } = useGuide();
   const [query, setQuery] = useState('');
-  const deferredQuery = useDeferredValue(query);
   const bottomPadding = useBottomPadding();
   const matches = useMemo(() => {
-    if (deferredQuery.trim() === '') {
+    if (query.trim() === '') {
       return matchSpeciesNames(speciesList, '');
     }
     // The whole catalog is searched, so that the name of a species that is not on offer is not taken for a misspelling.
     const offeredSpecies = new Set(speciesList);
-    return matchSpeciesNames(catalog.species, deferredQuery).filter(match => offeredSpecies.has(match.species));
-  }, [catalog, speciesList, deferredQuery]);
+    return matchSpeciesNames(catalog.species, query).filter(match => offeredSpecies.has(match.species));
+  }, [catalog, speciesList, query]);
   const listRef = useScrollToTopOnChange<(typeof matches)[number]>(matches);
 
   return (
     <View style={styles.container}>
       <SearchField query={query} onChangeQuery={setQuery} />
-      <FlashList
+      <RowList
         ref={listRef}
         data={matches}
         keyExtractor={match => match.species.id}
@@ -50,9 +49,6 @@ export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSea
         ListEmptyComponent={
           <EmptyState icon={SearchX} title="No species found" message="Check the spelling, or try another name." />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
         contentContainerStyle={bottomPadding}
       />
     </View>

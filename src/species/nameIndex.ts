@@ -6,8 +6,7 @@ export interface IndexedName {
   spacedText: string;
   /** The normalized words with nothing between them. */
   compactText: string;
-  /** `compactText` from the start of each word. */
-  suffixes: string[];
+  words: string[];
 }
 
 export interface IndexedSpecies {
@@ -25,7 +24,7 @@ export function splitIntoWords(text: string): string[] {
       .normalize('NFD')
       .replace(/[\u0300-\u036f'’‘`´ʼ]/g, '')
       .toLowerCase()
-      .match(/[\p{L}\d]+/gu) ?? []
+      .match(/[a-z\d\u00c0-\u1fff]+/g) ?? []
   );
 }
 
@@ -35,7 +34,7 @@ function indexName(name: string): IndexedName {
     name,
     spacedText: ` ${words.join(' ')}`,
     compactText: words.join(''),
-    suffixes: words.map((_, index) => words.slice(index).join('')),
+    words,
   };
 }
 

@@ -28,19 +28,28 @@ function rankExactMatch(name: IndexedName, words: string[], compactQuery: string
   return name.compactText.includes(compactQuery) ? RANK.substring : NO_MATCH;
 }
 
+/** Returns the edit distance from `query` to the start of `text`, where one letter may be missing or extra. */
+function getPrefixDistance(query: string, text: string, maxDistance: number): number {
+  const distance = getEditDistance(query, text.slice(0, query.length));
+  // A prefix that is one letter longer or shorter is at most one edit closer.
+  if (distance > maxDistance + 1) {
+    return NO_MATCH;
+  }
+  return Math.min(distance, ...[-1, 1].map(change => getEditDistance(query, text.slice(0, query.length + change))));
+}
+
 /** Returns the edit distance from `compactQuery` to the closest run of letters that starts a word of `name`. */
-function rankNearSpelling(name: IndexedName, compactQuery: string): number {
-  const { length } = compactQuery;
-  const maxDistance = length > MIN_NEAR_SPELLING_LENGTH ? 2 : 1;
+function rankNearSpelling({ words, compactText }: IndexedName, compactQuery: string): number {
+  const maxDistance = compactQuery.length > MIN_NEAR_SPELLING_LENGTH ? 2 : 1;
   let bestDistance = NO_MATCH;
-  for (const suffix of name.suffixes) {
-    // Requiring one of the first two letters skips most names, and still allows "kobra" for "cobra".
-    const hasSimilarStart = suffix[0] === compactQuery[0] || suffix.startsWith(compactQuery.slice(1, 3), 1);
-    if (hasSimilarStart && suffix.length >= length - maxDistance) {
-      for (let prefixLength = length - 1; prefixLength <= length + 1; prefixLength++) {
-        bestDistance = Math.min(bestDistance, getEditDistance(compactQuery, suffix.slice(0, prefixLength)));
-      }
+  let offset = 0;
+  for (const word of words) {
+    // Requiring the first letter, or the two after it, skips most words and still allows "kobra" for "cobra".
+    const hasSimilarStart = word[0] === compactQuery[0] || (word[1] === compactQuery[1] && word[2] === compactQuery[2]);
+    if (hasSimilarStart && compactText.length - offset >= compactQuery.length - maxDistance) {
+      bestDistance = Math.min(bestDistance, getPrefixDistance(compactQuery, compactText.slice(offset), maxDistance));
     }
+    offset += word.length;
   }
   return bestDistance <= maxDistance ? bestDistance : NO_MATCH;
 }

@@ -10,6 +10,7 @@ import { CONTENT_COLUMN, RADIUS, SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
 import { BulletList } from '../BulletList';
 import { Button } from '../Button';
+import { Deferred } from '../Deferred';
 import { Screen } from '../Screen';
 import { Section } from '../Section';
 import { StackHeader } from '../StackHeader';
@@ -50,28 +51,31 @@ export function FirstAid({ onBack }: { onBack(): void }): ReactElement {
           />
         </View>
         <CallSection />
-        <View style={styles.cards}>
-          <CoordinatesCard />
-          <BiteTimeCard />
-        </View>
-        <Section title="What to do">
-          <BulletList items={BITE_DO_STEPS} icon={Check} variant="large" />
-        </Section>
-        <Section title="What not to do">
-          <BulletList items={BITE_DO_NOT_STEPS} icon={X} iconColor="dangerous" variant="large" />
-        </Section>
-        <View
-          onLayout={({ nativeEvent }) => {
-            eyeSectionOffset.current = nativeEvent.layout.y;
-          }}
-        >
-          <Section title="Venom in the eyes">
-            <BulletList items={EYE_STEPS} icon={Droplet} variant="large" />
+        <Deferred>
+          <View style={styles.cards}>
+            <CoordinatesCard />
+            <BiteTimeCard />
+          </View>
+          <Section title="What to do">
+            <BulletList items={BITE_DO_STEPS} icon={Check} variant="large" />
           </Section>
-        </View>
-        <AppText variant="caption" color="textSecondary">
-          This advice has not yet been reviewed by a clinician. Follow what the emergency operator or doctor tells you.
-        </AppText>
+          <Section title="What not to do">
+            <BulletList items={BITE_DO_NOT_STEPS} icon={X} iconColor="dangerous" variant="large" />
+          </Section>
+          <View
+            onLayout={({ nativeEvent }) => {
+              eyeSectionOffset.current = nativeEvent.layout.y;
+            }}
+          >
+            <Section title="Venom in the eyes">
+              <BulletList items={EYE_STEPS} icon={Droplet} variant="large" />
+            </Section>
+          </View>
+          <AppText variant="caption" color="textSecondary">
+            This advice has not yet been reviewed by a clinician. Follow what the emergency operator or doctor tells
+            you.
+          </AppText>
+        </Deferred>
       </ScrollView>
     </Screen>
   );

@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BittenButton } from '../../components/BittenButton';
 import { DropLastChoiceButton } from '../../components/DropLastChoiceButton';
 import { EmptyState } from '../../components/EmptyState';
+import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
 import { SpeciesRow } from '../../components/SpeciesRow';
 import { StackHeader } from '../../components/StackHeader';
@@ -27,7 +27,7 @@ export function IdentifyResultsScreen({ navigation }: StackScreenProps<'Identify
         <BittenButton />
       </StackHeader>
       <View style={styles.list}>
-        <FlashList
+        <RowList
           testID="results-list"
           data={identification.matches}
           keyExtractor={match => match.species.id}
@@ -39,7 +39,6 @@ export function IdentifyResultsScreen({ navigation }: StackScreenProps<'Identify
             </EmptyState>
           }
           ListFooterComponent={<NearMissSection nearMisses={identification.dangerousNearMisses} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={bottomPadding}
         />
       </View>

@@ -1,8 +1,9 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { RowList } from '../../components/RowList';
 import { getSearchNote, NearSpellingNotice } from '../../components/searchFeedback';
 import { SpeciesRow } from '../../components/SpeciesRow';
 import { useOpenSpecies } from '../../components/useOpenSpecies';
@@ -49,7 +50,7 @@ export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }
 
   return (
     <View style={styles.container}>
-      <FlashList
+      <RowList
         ref={listRef}
         testID="species-list"
         data={items}
@@ -66,9 +67,6 @@ export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }
             {matches.length} species
           </AppText>
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
         showsVerticalScrollIndicator={!hasIndex}
         contentContainerStyle={styles.content}
       />

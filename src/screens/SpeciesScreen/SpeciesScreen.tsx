@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../components/GuideProvider';
 import { Screen } from '../../components/Screen';
@@ -23,13 +23,10 @@ export function SpeciesScreen(): ReactElement {
   const locality = useAppSelector(selectNearbyLocality);
   const filters = useMemo(() => ({ family, dangerLevel, locality }), [family, dangerLevel, locality]);
 
-  // The field and chips answer at once, and the list follows in a render that the next keystroke can interrupt.
-  const listQuery = useDeferredValue(query);
-  const listFilters = useDeferredValue(filters);
-  const nameMatches = useMemo(() => matchSpeciesNames(catalog.species, listQuery), [catalog, listQuery]);
+  const nameMatches = useMemo(() => matchSpeciesNames(catalog.species, query), [catalog, query]);
   const matches = useMemo(
-    () => nameMatches.filter(match => passesFilters(match.species, listFilters)),
-    [nameMatches, listFilters],
+    () => nameMatches.filter(match => passesFilters(match.species, filters)),
+    [nameMatches, filters],
   );
 
   function clearFilters(): void {
@@ -46,7 +43,7 @@ export function SpeciesScreen(): ReactElement {
       </View>
       <FilterBar filters={filters} onChangeFamily={setFamily} onChangeDangerLevel={setDangerLevel} />
       {matches.length > 0 ? (
-        <SpeciesList matches={matches} isAlphabetical={listQuery.trim() === ''} />
+        <SpeciesList matches={matches} isAlphabetical={query.trim() === ''} />
       ) : (
         <NoSpeciesFound
           filteredOutCount={nameMatches.length}
