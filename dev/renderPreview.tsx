@@ -3,7 +3,9 @@ import { Dimensions } from 'react-native';
 import { catalog } from '../assets/content/catalog';
 import { App } from '../src/App';
 import type { Edition } from '../src/edition';
+import { seedSampleSightings } from './sampleSightings';
 import { createBrowserServices } from './services/createBrowserServices';
+import { indexedDbStorage } from './services/storage';
 
 async function loadEdition(name: string | null): Promise<Edition> {
   if (name === 'reduced') {
@@ -18,6 +20,11 @@ async function loadEdition(name: string | null): Promise<Edition> {
 export async function renderPreview(root: HTMLElement, options: URLSearchParams): Promise<void> {
   // A browser reports no text-size setting. This selects the layouts for one; the screenshot tool enlarges the text.
   Dimensions.get('window').fontScale = Number(options.get('fontScale') ?? 1);
+  const sightingCount = Number(options.get('sightings'));
+  if (sightingCount > 0) {
+    const isExported = options.get('exported') !== 'never';
+    await seedSampleSightings(indexedDbStorage, catalog.species, { sightingCount, isExported });
+  }
   const services = createBrowserServices(options);
   const edition = await loadEdition(options.get('edition'));
   createRoot(root).render(<App services={services} edition={edition} />);

@@ -1,15 +1,15 @@
 import type { Services } from '../../src/services/services';
 import { BrowserDateTimePicker } from './BrowserDateTimePicker';
-import { pickFile, sendFile, writeCacheFile } from './files';
+import { createSendFile, pickFile, writeCacheFile } from './files';
 import { createGetFix } from './location';
-import { indexedDbStorage } from './storage';
+import { createStorage } from './storage';
 
 export function createBrowserServices(options: URLSearchParams): Services {
   return {
-    storage: indexedDbStorage,
+    storage: createStorage(options.get('storage')),
     getFix: createGetFix(options.get('location')),
     writeCacheFile,
-    sendFile,
+    sendFile: createSendFile(options.get('send')),
     pickFile,
     async openUrl(url) {
       if (url.startsWith('tel:')) {

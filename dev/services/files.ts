@@ -8,13 +8,18 @@ export async function writeCacheFile(fileName: string, text: string): Promise<st
 }
 
 /** Downloads the file, where a phone would mail it. */
-export async function sendFile(path: string): Promise<SendResult> {
+async function downloadFile(path: string): Promise<SendResult> {
   const file = cachedFiles.get(path);
   if (!file) {
     throw new Error(`No cached file has path "${path}"`);
   }
   Object.assign(document.createElement('a'), { href: URL.createObjectURL(file), download: path }).click();
   return 'sent';
+}
+
+/** `simulation` is `unknown`, which Android reports, or `unavailable`. Without one, the file is downloaded. */
+export function createSendFile(simulation: string | null): (path: string) => Promise<SendResult> {
+  return simulation === 'unknown' || simulation === 'unavailable' ? async () => simulation : downloadFile;
 }
 
 function toPickedFile(file: File): PickedFile {

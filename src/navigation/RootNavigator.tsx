@@ -7,10 +7,15 @@ import { ComparePickerScreen } from '../screens/ComparePickerScreen';
 import { FirstAidScreen } from '../screens/FirstAidScreen';
 import { IdentifyResultsScreen } from '../screens/IdentifyResultsScreen/IdentifyResultsScreen';
 import { ImageViewerScreen } from '../screens/ImageViewerScreen';
+import { ImportScreen } from '../screens/ImportScreen/ImportScreen';
 import { LocalityPickerScreen } from '../screens/LocalityPickerScreen';
 import { LockedSpeciesScreen } from '../screens/LockedSpeciesScreen';
 import { MapViewerScreen } from '../screens/MapViewerScreen';
+import { MarkerSightingsScreen } from '../screens/MarkerSightingsScreen';
 import { PhotographCreditsScreen } from '../screens/PhotographCreditsScreen';
+import { SightingEditorScreen } from '../screens/SightingEditorScreen/SightingEditorScreen';
+import { SightingFilterScreen } from '../screens/SightingFilterScreen';
+import { SightingSpeciesPickerScreen } from '../screens/SightingSpeciesPickerScreen';
 import { SpeciesDetailScreen } from '../screens/SpeciesDetailScreen/SpeciesDetailScreen';
 import { useTheme } from '../theme/ThemeProvider';
 import type { StackParamList } from './routes';
@@ -41,6 +46,11 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="IdentifyResults" component={IdentifyResultsScreen} />
         <Stack.Screen name="LocalityPicker" component={LocalityPickerScreen} />
         <Stack.Screen name="ComparePicker" component={ComparePickerScreen} />
+        <Stack.Screen name="SightingEditor" component={SightingEditorScreen} />
+        <Stack.Screen name="SightingSpeciesPicker" component={SightingSpeciesPickerScreen} />
+        <Stack.Screen name="SightingFilter" component={SightingFilterScreen} />
+        <Stack.Screen name="MarkerSightings" component={MarkerSightingsScreen} />
+        <Stack.Screen name="Import" component={ImportScreen} />
         <Stack.Screen name="FirstAid" component={FirstAidScreen} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="PhotographCredits" component={PhotographCreditsScreen} />

@@ -2,6 +2,7 @@ import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigat
 import type { ReactElement } from 'react';
 import { CompareScreen } from '../screens/CompareScreen/CompareScreen';
 import { IdentifyScreen } from '../screens/IdentifyScreen/IdentifyScreen';
+import { MyListScreen } from '../screens/MyListScreen/MyListScreen';
 import { SpeciesScreen } from '../screens/SpeciesScreen/SpeciesScreen';
 import type { TabParamList } from './routes';
 import { TabBar } from './TabBar';
@@ -18,6 +19,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Species" component={SpeciesScreen} />
       <Tab.Screen name="Identify" component={IdentifyScreen} />
       <Tab.Screen name="Compare" component={CompareScreen} />
+      <Tab.Screen name="MyList" component={MyListScreen} />
     </Tab.Navigator>
   );
 }

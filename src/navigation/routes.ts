@@ -1,12 +1,16 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Sighting } from '../sightings/schema';
 import type { CompareSlot } from '../store/compareSlice';
+
+export type SavedSighting = Pick<Sighting, 'id' | 'speciesId'>;
 
 export type TabParamList = {
   Species: undefined;
   Identify: undefined;
   Compare: undefined;
-  MyList: undefined;
+  /** The parameters ask the tab to set its species filter, or to show a sighting that was just saved. */
+  MyList: { filterSpeciesId: string | null } | { savedSighting: SavedSighting } | undefined;
 };
 
 export type StackParamList = {
@@ -18,8 +22,12 @@ export type StackParamList = {
   IdentifyResults: undefined;
   LocalityPicker: { purpose: 'identify' | 'nearby' };
   ComparePicker: { slot: CompareSlot };
-  /** `sightingId` edits a sighting. Otherwise the sighting is new, and `speciesId` prefills it. */
+  /** `sightingId` edits a sighting. Otherwise the sighting is new. `speciesId` is the species that was chosen for it. */
   SightingEditor: { sightingId?: string; speciesId?: string };
+  SightingSpeciesPicker: undefined;
+  SightingFilter: { speciesId: string | null };
+  MarkerSightings: { sightingIds: string[] };
+  Import: undefined;
   FirstAid: undefined;
   About: undefined;
   PhotographCredits: undefined;

@@ -73,7 +73,7 @@ const selectSeenSpeciesById = createSelector([selectSightings], sightings => {
   return seenSpeciesById;
 });
 
-/** The choices of the species filter, most recently seen first. */
+/** Most recently seen first. */
 export const selectSeenSpecies = createSelector([selectSeenSpeciesById], (seenSpeciesById): SeenSpecies[] => [
   ...seenSpeciesById.values(),
 ]);

@@ -1,0 +1,40 @@
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useMemo, type ReactElement } from 'react';
+import { Button } from '../components/Button';
+import { EmptyState } from '../components/EmptyState';
+import { Screen } from '../components/Screen';
+import { SightingList } from '../components/sightings/SightingList';
+import { StackHeader } from '../components/StackHeader';
+import { useBottomPadding } from '../components/useBottomPadding';
+import type { StackScreenProps } from '../navigation/routes';
+import { formatCount } from '../sightings/formatCount';
+import { createListItems } from '../sightings/listItems';
+import { useAppSelector } from '../store/hooks';
+import { selectSightings } from '../store/sightingsSelectors';
+
+/** The sightings behind one marker of the map in My List. */
+export function MarkerSightingsScreen({ navigation, route }: StackScreenProps<'MarkerSightings'>): ReactElement {
+  const { sightingIds } = route.params;
+  const allSightings = useAppSelector(selectSightings);
+  const { paddingBottom } = useBottomPadding();
+  const sightings = useMemo(() => {
+    const idSet = new Set(sightingIds);
+    return allSightings.filter(({ id }) => idSet.has(id));
+  }, [allSightings, sightingIds]);
+  const items = useMemo(() => createListItems(sightings), [sightings]);
+
+  return (
+    <Screen>
+      <StackHeader title={`${formatCount(sightings.length, 'sighting')} in this area`} onBack={navigation.goBack} />
+      <SightingList
+        items={items}
+        paddingBottom={paddingBottom}
+        emptyState={
+          <EmptyState icon={MapPin} title="No sightings left here">
+            <Button variant="tonal" label="Back to the map" onPress={navigation.goBack} />
+          </EmptyState>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import Bell from 'lucide-react-native/icons/bell';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactElement } from 'react';
+import { Button } from '../../components/Button';
+import { Notice } from '../../components/Notice';
+import { useStackNavigation } from '../../navigation/routes';
+import { formatDate } from '../../sightings/formatDates';
+import { createDeviceTimestamp } from '../../sightings/timestamps';
+import { useAppSelector } from '../../store/hooks';
+import { selectSettings } from '../../store/settingsSlice';
+import { selectIsExportReminderDue, selectSightings } from '../../store/sightingsSelectors';
+import type { CsvExport } from './useCsvExport';
+
+const BANNER_MESSAGE = 'This list lives only on this device. Export it regularly';
+
+function formatBannerMessage(lastExportAt: string | null): string {
+  return lastExportAt === null
+    ? `${BANNER_MESSAGE}.`
+    : `${BANNER_MESSAGE} – last done ${formatDate(createDeviceTimestamp(Date.parse(lastExportAt)))}.`;
+}
+
+/** The permanent banner, the outcome of an export, and the export reminder. */
+export function BackupNotices({ csvExport: { state, start, dismiss } }: { csvExport: CsvExport }): ReactElement {
+  const navigation = useStackNavigation();
+  const isEmpty = useAppSelector(selectSightings).length === 0;
+  const isReminderDue = useAppSelector(selectIsExportReminderDue);
+  const { lastExportAt } = useAppSelector(selectSettings);
+  const isBusy = state.status === 'busy';
+  const dismissButton = <Button size="small" variant="surface" label="OK" onPress={dismiss} />;
+
+  return (
+    <>
+      <Notice
+        tone="info"
+        icon={Smartphone}
+        message={formatBannerMessage(lastExportAt)}
+        actions={
+          <>
+            <Button
+              size="small"
+              variant="surface"
+              label="Export CSV"
+              isDisabled={isEmpty}
+              isBusy={isBusy}
+              onPress={start}
+            />
+            <Button size="small" variant="text" label="Import" onPress={() => navigation.navigate('Import')} />
+          </>
+        }
+      />
+      {state.status === 'sent' && (
+        <Notice
+          tone="success"
+          isAlert
+          title="List exported"
+          message="Keep the file somewhere safe. You can import it on any phone with Nyoka."
+          actions={dismissButton}
+        />
+      )}
+      {state.status === 'failed' && <Notice tone="danger" isAlert title={state.message} actions={dismissButton} />}
+      {isReminderDue && (
+        <Notice
+          tone="warning"
+          icon={Bell}
+          title="Time to export your list"
+          message="Some sightings have gone more than 30 days without a backup."
+          actions={<Button size="small" variant="surface" label="Export now" isBusy={isBusy} onPress={start} />}
+        />
+      )}
+    </>
+  );
+}

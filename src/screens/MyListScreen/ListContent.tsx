@@ -1,0 +1,49 @@
+import NotebookPen from 'lucide-react-native/icons/notebook-pen';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BusyState } from '../../components/BusyState';
+import { EmptyState } from '../../components/EmptyState';
+import { SightingList } from '../../components/sightings/SightingList';
+import { useAppSelector } from '../../store/hooks';
+import { selectListItems, selectLoadFailureMessage, selectLoadStatus } from '../../store/sightingsSelectors';
+import { SPACING } from '../../theme/metrics';
+import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { BackupNotices } from './BackupNotices';
+import { CounterCard } from './CounterCard';
+import { LoadFailureNotice } from './LoadFailureNotice';
+import type { CsvExport } from './useCsvExport';
+import type { ListView } from './useListView';
+
+export function ListContent({ view, csvExport }: { view: ListView; csvExport: CsvExport }): ReactElement {
+  const items = useAppSelector(state => selectListItems(state, view.filterSpeciesId));
+  const isReady = useAppSelector(selectLoadStatus) === 'ready';
+  const failureMessage = useAppSelector(selectLoadFailureMessage);
+
+  // An unread list has no counter and no empty state, since either would say that sightings are gone.
+  const emptyState = isReady ? (
+    <EmptyState icon={NotebookPen} title="No sightings yet – add one from any species page or tap +" />
+  ) : (
+    <BusyState message="Opening your list…" />
+  );
+
+  return (
+    <SightingList
+      items={items}
+      filterSpeciesId={view.filterSpeciesId}
+      savedSighting={view.savedSighting}
+      paddingBottom={ADD_BUTTON_CLEARANCE}
+      emptyState={failureMessage === null ? emptyState : null}
+      header={
+        <View style={styles.header}>
+          {isReady && <CounterCard />}
+          {failureMessage !== null && <LoadFailureNotice message={failureMessage} />}
+          <BackupNotices csvExport={csvExport} />
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.xs },
+});

@@ -1,0 +1,61 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import List from 'lucide-react-native/icons/list';
+import MapIcon from 'lucide-react-native/icons/map';
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/Chip';
+import { SegmentedControl, type Segment } from '../../components/SegmentedControl';
+import { useDescribeSpecies } from '../../components/sightings/useDescribeSpecies';
+import { useColumnMargin } from '../../components/useColumnMargin';
+import { useStackNavigation } from '../../navigation/routes';
+import { useAppSelector } from '../../store/hooks';
+import { selectLastSighting } from '../../store/sightingsSelectors';
+import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+import type { ListView, ViewMode } from './useListView';
+
+const MODE_SEGMENTS: Segment<ViewMode>[] = [
+  { value: 'list', label: 'List', icon: List },
+  { value: 'map', label: 'Map', icon: MapIcon },
+];
+/** With large text, the icons would push the filter off the screen. */
+const TEXT_ONLY_SEGMENTS = MODE_SEGMENTS.map(({ value, label }) => ({ value, label }));
+
+export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view: ListView }): ReactElement {
+  const navigation = useStackNavigation();
+  const describeSpecies = useDescribeSpecies();
+  const { isLargeText } = useTheme();
+  const paddingHorizontal = useColumnMargin() + SPACING.lg;
+  const lastSighting = useAppSelector(state =>
+    filterSpeciesId === null ? undefined : selectLastSighting(state, filterSpeciesId),
+  );
+  const filterLabel = lastSighting ? describeSpecies(lastSighting).displayName : 'All species';
+  return (
+    <View>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.controls, { paddingHorizontal }]}
+      >
+        <SegmentedControl
+          label="View"
+          segments={isLargeText ? TEXT_ONLY_SEGMENTS : MODE_SEGMENTS}
+          selectedValue={mode}
+          onSelect={setMode}
+        />
+        <Chip
+          role="button"
+          label={filterLabel}
+          accessibilityLabel={`Filter: ${filterLabel}`}
+          trailingIcon={ChevronDown}
+          isSelected={filterSpeciesId !== null}
+          onPress={() => navigation.navigate('SightingFilter', { speciesId: filterSpeciesId })}
+        />
+      </ScrollView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.sm, paddingBottom: SPACING.sm },
+});

@@ -1,0 +1,73 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Search from 'lucide-react-native/icons/search';
+import { memo, type ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { DangerBadge } from '../../components/DangerBadge';
+import { useGuide } from '../../components/GuideProvider';
+import { Icon } from '../../components/Icon';
+import { SpeciesSummary } from '../../components/sightings/SpeciesSummary';
+import { useDescribeSpecies } from '../../components/sightings/useDescribeSpecies';
+import { Touchable } from '../../components/Touchable';
+import { useStackNavigation } from '../../navigation/routes';
+import type { Sighting } from '../../sightings/schema';
+import { createSpeciesReference } from '../../sightings/sightingSpecies';
+import { DANGER_LABELS } from '../../species/labels';
+import { SPACING } from '../../theme/metrics';
+import { Field } from './Field';
+import { useFieldStyles } from './fieldStyles';
+
+interface SpeciesFieldProps {
+  speciesId: string | null;
+  /** Supplies the names of an unlisted species. */
+  storedSighting: Sighting | undefined;
+  error: string | undefined;
+}
+
+export const SpeciesField = memo(function SpeciesField({
+  speciesId,
+  storedSighting,
+  error,
+}: SpeciesFieldProps): ReactElement {
+  const fieldStyles = useFieldStyles();
+  const navigation = useStackNavigation();
+  const describeSpecies = useDescribeSpecies();
+  const { findSpecies } = useGuide();
+  const species = speciesId === null ? undefined : findSpecies(speciesId);
+  const reference = species ? createSpeciesReference(species) : storedSighting;
+  const title = reference ? describeSpecies(reference).displayName : 'Which snake?';
+
+  function openPicker(): void {
+    Keyboard.dismiss();
+    navigation.navigate('SightingSpeciesPicker');
+  }
+
+  return (
+    <Field label="Species" error={error}>
+      <Touchable
+        role="button"
+        aria-label={`Species: ${title}${species ? `, ${DANGER_LABELS[species.dangerLevel]}` : ''}`}
+        accessibilityHint={error ?? 'Opens the list of species'}
+        onPress={openPicker}
+        style={[fieldStyles.box, styles.button, error !== undefined && fieldStyles.invalid]}
+      >
+        <SpeciesSummary
+          species={species ?? null}
+          title={title}
+          thumbnailWidth={96}
+          placeholderIcon={reference ? undefined : Search}
+        >
+          <AppText variant={reference ? 'scientificName' : 'small'} color="textSecondary">
+            {reference ? reference.scientificName : 'Pick it from the guide'}
+          </AppText>
+          {species && <DangerBadge level={species.dangerLevel} />}
+        </SpeciesSummary>
+        <Icon glyph={ChevronRight} color="textSecondary" />
+      </Touchable>
+    </Field>
+  );
+});
+
+const styles = StyleSheet.create({
+  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+});
