@@ -55,3 +55,26 @@ sections:
 range:
   - [[24.6, -33.6], [24.8, -33.25], [25.4, -33.1], [26.1, -33.05], [26.65, -33.1], [26.7, -33.4], [26.4, -34.0],
      [25.8, -34.3], [25.2, -34.1], [24.7, -33.9]]
+illustration:
+  build: dwarfAdder
+  pose: crescent
+  description: A very small, stout, grey adder with bold, paired dark blotches and whitish patches along its back.
+  color: '#857f76'
+  belly: '#bdb8ae'
+  body: { slenderness: 13.5 }
+  head: { horns: stub, iris: '#a39a88', size: 1.05 }
+  layers:
+    - { type: speckles, color: '#5d564e', density: 0.25 }
+    - { type: blotches, shape: rectangle, color: '#dfdacd', count: 19, width: 0.62, length: 0.4, offset: 0.5 }
+    - { type: blotches, shape: triangle, color: '#29221e', count: 19, at: 0.23, width: 0.42, length: 0.8, stagger: 0.08 }
+    - { type: blotches, color: '#d3cdc0', count: 19, at: 0.68, width: 0.16, length: 0.3, offset: 0.5 }
+    - { type: blotches, color: '#3b322b', count: 19, at: 0.68, width: 0.24, length: 0.4 }
+    - { type: stipple, color: '#57514a', across: [0.85, 1.3], density: 0.4 }
+  headMarks:
+    - { type: polygon, color: '#3b322b', points: [[0.48, 0.05], [0.6, 0.3], [0.95, 0.42], [0.92, 0.12]], outline: '#cbc5b8', outlineWidth: 0.6 }
+    - { type: polygon, color: '#352d27', points: [[0.4, 0.58], [0.85, 0.8], [0.8, 1], [0.6, 1]], outline: '#dfdacd' }
+    - { type: line, color: '#352d27', points: [[0.33, 0.75], [0.3, 1.15]], width: 0.07, outline: '#dfdacd' }
+  images:
+    - { view: body, caption: 'Tiny and grey, with bold pairs of dark blotches set off by whitish patches.' }
+    - { view: head, caption: 'Only a low tuft of raised scales stands over each eye.' }
+    - { view: scales, caption: 'Black and white marks alternate on the back; the belly is peppered grey.' }

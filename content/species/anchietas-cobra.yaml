@@ -56,3 +56,43 @@ range:
   - [[12.6, -16.8], [18.0, -16.8], [25.0, -17.0], [27.2, -17.1], [28.1, -17.8], [28.3, -18.9], [29.0, -19.8],
      [28.7, -20.7], [27.7, -21.5], [25.6, -22.0], [22.5, -22.2], [21.0, -22.7], [20.1, -23.5], [17.5, -23.7],
      [16.0, -23.4], [15.0, -22.2], [14.0, -20.7], [13.4, -19.2], [13.2, -18.0]]
+illustration:
+  build: cobra
+  pose: pile
+  description: A large, heavy, purplish-brown cobra with a rather pointed snout.
+  color: '#6a4636'
+  belly: '#b89a5c'
+  body: { slenderness: 29, hood: 3 }
+  head: { iris: '#2a1e16', width: 0.95, snoutTilt: 0.2 }
+  scales: { rows: 17, gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#4c322e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.65 }
+    - { type: scaleMarks, part: edge, color: '#35231e', size: 0.22, opacity: 0.5, head: false }
+    - { type: mottle, color: '#654430', across: [1, 1.3], density: 0.5, size: 0.5, opacity: 0.7, head: false }
+  headMarks:
+    - { type: lips, color: '#9a7850', blur: 0.5, opacity: 0.7 }
+    - { type: throat, color: '#3c2a24', x: [2.5, 3.9], blur: 0.3, opacity: 0.85 }
+  forms:
+    banded:
+      description: A large, black cobra with several broad yellow bands.
+      color: '#2a2422'
+      pose: serpentine
+      layers:
+        - { type: bands, color: '#cdae5c', count: 8, width: 0.42, along: [0.12, 1], across: [0, 1.3] }
+        - { type: scaleMarks, part: edge, color: '#35231e', size: 0.2, opacity: 0.5, head: false }
+    young:
+      description: A yellowish young cobra with dark scale edges and a black collar.
+      color: '#bb9a5c'
+      belly: '#e0cc8c'
+      body: { slenderness: 33, hood: 2.7 }
+      layers:
+        - { type: scaleMarks, part: edge, color: '#5c4028', size: 0.25, opacity: 0.7, head: false }
+      headMarks:
+        - { type: collar, color: '#26201d', x: [2.3, 3.4], y: [0, 1.5] }
+  images:
+    - { view: body, caption: 'Adults are heavy, and plain coppery or purplish brown to nearly black.' }
+    - { view: hood, caption: 'A wide hood. In adults the throat band merges into the brown clouding.' }
+    - { view: body, form: banded, caption: 'The less common banded form is black with several broad yellow bands.' }
+    - { view: hood, form: young, caption: 'Youngsters are yellowish, with dark scale edges and a black collar.' }
+    - { view: head, caption: 'A prominent scale tips the rather pointed snout.' }
+    - { view: scales, caption: 'Large, smooth scales, and a yellow belly clouded with brown.' }

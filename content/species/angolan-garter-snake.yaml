@@ -51,3 +51,34 @@ range:
   - [[15.8, -17.0], [18.5, -16.9], [21.5, -17.4], [24.3, -17.1], [25.2, -17.6], [24.6, -18.5], [23.5, -19.1],
      [21.8, -19.3], [21.5, -20.7], [20.9, -21.9], [20.1, -22.5], [19.1, -22.3], [18.8, -21.0], [17.7, -19.8],
      [16.7, -18.7], [15.9, -17.9]]
+illustration:
+  build: burrower
+  pose: serpentine
+  description: A glossy, dark snake with pairs of hairline white bars, and white along its lowest flanks.
+  color: '#352e2b'
+  belly: '#ebe6d8'
+  body: { slenderness: 30, tailTip: tapered }
+  head: { shape: small, iris: '#241c18' }
+  scales: { rows: 13 }
+  layers:
+    - { type: bands, color: '#453d39', count: 18, width: 0.18, along: [0.03, 1], outline: '#e2ddce', outlineWidth: 0.65, irregularity: 0.1 }
+    - { type: wash, color: '#ebe6d8', across: [0.78, 1.3], fadeAcross: 0.03 }
+  headMarks:
+    - { type: lips, color: '#e6e0d0', blur: 0.15 }
+  forms:
+    young:
+      description: A small, black snake with narrow white bands, white lower sides and a pale head.
+      color: '#25211f'
+      pose: crescent
+      head: { size: 1.08 }
+      layers:
+        - { type: bands, color: '#ebe6d8', count: 18, width: 0.28, taper: 1.3, along: [0.04, 1], irregularity: 0.15 }
+        - { type: wash, color: '#ebe6d8', across: [0.78, 1.3], fadeAcross: 0.03 }
+      headMarks:
+        - { type: cap, color: '#d6cfbe', x: [0, 1], y: [0, 1.5] }
+        - { type: polygon, color: '#25211f', points: [[0.35, 0], [0.75, 0.12], [1.05, 0.4], [1.05, 0]] }
+  images:
+    - { view: body, caption: 'Half-grown snakes show pairs of hairline bars, which fade away with age.' }
+    - { view: body, form: young, caption: 'Juveniles have a pale head and sharp white bands across a black back.' }
+    - { view: head, caption: 'The head is no wider than the neck, and the lips are white.' }
+    - { view: scales, caption: 'The belly and lowest flanks are white, and the bands stop short of the underside.' }

@@ -64,3 +64,40 @@ range:
      [31.2, -26.6], [30.7, -26.3], [29.9, -25.8], [29.8, -25.1], [29.9, -24.5], [29.6, -24.1]]
   - [[32.5, -17.7], [32.9, -17.15], [33.2, -17.7], [33.25, -18.7], [33.35, -19.7], [33.1, -20.3], [32.5, -20.4],
      [32.4, -19.6], [32.45, -18.7]]
+illustration:
+  build: dwarfAdder
+  pose: hairpin
+  description: A small, hornless, grey-brown adder with rows of dark half-moons above and below a silvery line on each side.
+  color: '#776e60'
+  belly: '#a9a69e'
+  body: { slenderness: 16, neckRadius: 0.56 }
+  head: { width: 0.86, size: 1.05, eyeSize: 0.9, iris: '#a08a5c' }
+  scales: { rows: 31, keel: 1 }
+  layers:
+    - { type: speckles, color: '#574e43', density: 0.2 }
+    - { type: blotches, color: '#241f1b', count: 24, at: 0.37, width: 0.58, length: 0.66, across: [0, 0.37], outline: '#bdb5a2', outlineWidth: 0.5, irregularity: 0.15 }
+    - { type: blotches, color: '#2c2621', count: 24, at: 0.46, width: 0.46, length: 0.54, across: [0.46, 1], outline: '#b3ab9a', outlineWidth: 0.4, irregularity: 0.15 }
+    - { type: stripe, color: '#dad5c4', at: 0.41, width: 0.065 }
+    - { type: blotches, color: '#38312a', count: 24, at: 0.88, width: 0.16, length: 0.35, offset: 0.5 }
+    - { type: mottle, color: '#5c5b58', across: [1, 1.3], density: 0.4, size: 0.3, opacity: 0.7, head: false }
+  headMarks:
+    - { type: polygon, color: '#2c2621', points: [[0.24, 0], [0.55, 0.26], [0.98, 0.42], [0.95, 0.14], [0.8, 0]], outline: '#bdb5a2', outlineWidth: 0.6 }
+    - { type: polygon, color: '#322b25', points: [[0.42, 0.56], [0.92, 0.72], [0.86, 1], [0.64, 1]], outline: '#dad5c4' }
+    - { type: line, color: '#322b25', points: [[0.33, 0.75], [0.32, 1]], width: 0.07, outline: '#dad5c4' }
+  forms:
+    plain:
+      description: A small, hornless, reddish khaki adder with only faint markings.
+      color: '#9c7650'
+      pose: crescent
+      layers:
+        - { type: speckles, color: '#7e5c3c', density: 0.22 }
+        - { type: blotches, color: '#5e422c', count: 24, at: 0.28, width: 0.2, length: 0.4, opacity: 0.4 }
+        - { type: stripe, color: '#c4a67e', at: 0.41, width: 0.06, opacity: 0.45 }
+      headMarks:
+        - { type: line, color: '#cdb48e', points: [[0.4, 0.72], [0.62, 1]], width: 0.04, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Dark half-moons sit above and below a thin, silvery line on each side.' }
+    - { view: headTop, caption: 'A dark arrowhead marks the crown of the rather long head.' }
+    - { view: head, caption: 'No horns. Pale lines frame a dark wedge behind the eye.' }
+    - { view: body, form: plain, caption: 'Some, mainly in Mpumalanga, are khaki or reddish with hardly any pattern.' }
+    - { view: scales, caption: 'A neat, geometric pattern on keeled scales, and a slaty belly.' }

@@ -61,3 +61,30 @@ range:
      [29.2, -25.9], [27.5, -26.05], [25.6, -26.3], [24.0, -27.0], [22.4, -27.2], [20.6, -26.3], [19.2, -25.1],
      [18.3, -26.6], [17.5, -27.5], [16.5, -26.7], [16.0, -25.0], [15.9, -23.0], [15.2, -21.6], [14.8, -20.0],
      [13.4, -18.8]]
+illustration:
+  build: mamba
+  pose: figureEight
+  description: A very long, slender, grey to olive-brown snake with a long, flat-sided head and a pale belly.
+  color: '#7c7a6e'
+  belly: '#d3d6ca'
+  head: { iris: '#2c2a24', mouth: '#17171c' }
+  scales: { oblique: 0.6 }
+  layers:
+    - { type: wash, color: '#5f5a4c', across: [0, 0.35], fadeAcross: 0.6, opacity: 0.7 }
+    - { type: wash, color: '#4c4b46', along: [0.7, 1], fadeAlong: 0.4, opacity: 0.5 }
+    - { type: chevrons, color: '#3e3c34', count: 60, width: 0.3, slant: 1, along: [0.5, 1], fadeAlong: 0.3, opacity: 0.45, irregularity: 0.8 }
+    - { type: speckles, color: '#6a6a60', density: 0.15, along: [0.4, 1], across: [1, 1.3], opacity: 0.6 }
+  headMarks:
+    - { type: lips, color: '#cdcfc3', y: [0.8, 1], blur: 0.4 }
+  forms:
+    olive:
+      description: A very long, slender, khaki-brown snake with its long head held high.
+      color: '#8d8160'
+      pose: alert
+  images:
+    - { view: body, caption: 'Very long and slender. It is gunmetal grey or olive-brown, not black.' }
+    - { view: gape, caption: 'The inside of the mouth is inky black. A gape is a last warning.' }
+    - { view: hood, caption: 'When cornered it rears high and spreads a narrow hood.' }
+    - { view: head, caption: 'A long, flat-sided, coffin-shaped head with pale lips and a dark eye.' }
+    - { view: body, form: olive, caption: 'An olive-brown snake on the move, with its head held off the ground.' }
+    - { view: scales, caption: 'Smooth, narrow scales in slanting rows, and a pale grey belly.' }

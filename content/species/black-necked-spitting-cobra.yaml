@@ -52,3 +52,34 @@ range:
   - [[16.9, -17.0], [19.0, -17.1], [21.5, -17.4], [24.3, -17.0], [26.4, -17.4], [27.6, -16.6], [28.7, -15.6],
      [30.3, -15.2], [30.4, -15.9], [29.3, -16.4], [28.2, -17.2], [27.0, -18.3], [25.2, -18.45], [23.0, -18.6],
      [21.0, -18.6], [19.2, -18.45], [17.2, -17.95]]
+illustration:
+  build: cobra
+  pose: figureEight
+  description: A plain, dark olive-grey cobra with one broad black band across its throat.
+  color: '#514e44'
+  belly: '#c2ab84'
+  body: { slenderness: 31, hood: 2.6 }
+  head: { iris: '#241c16', width: 1.06 }
+  scales: { gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#3a3934', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: speckles, color: '#625c4c', density: 0.12, opacity: 0.6, head: false }
+    - { type: mottle, color: '#57534c', along: [0.25, 1], fadeAlong: 0.15, across: [1, 1.3], density: 0.55, size: 0.6, opacity: 0.75 }
+  headMarks:
+    - { type: cap, color: '#2f2c29', x: [0, 3.6], y: [0, 0.95], blur: 0.5, opacity: 0.8 }
+    - { type: throat, color: '#211e1d', x: [1.6, 4.1], y: [0.8, 1.5] }
+  forms:
+    young:
+      description: A pale olive-grey young cobra with a black head and neck.
+      color: '#8a8872'
+      pose: meander
+      layers:
+        - { type: wash, color: '#74735f', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.6 }
+      headMarks:
+        - { type: cap, color: '#24211f', x: [0, 3.6], y: [0, 1.5], blur: 0.3 }
+  images:
+    - { view: body, caption: 'Unpatterned olive-brown, slate or black, and darkest on the neck.' }
+    - { view: hood, caption: 'One deep black band covers the throat, with no broken bars below it.' }
+    - { view: body, form: young, caption: 'Juveniles are paler, so the black head and neck stand out.' }
+    - { view: head, caption: 'A broad, dark head with a rounded snout.' }
+    - { view: scales, caption: 'Smooth, dark scales. The belly may be yellowish, clouded with grey.' }

@@ -58,3 +58,27 @@ range:
      [31.7, -27.6], [31.7, -25.3], [32.8, -24.5], [33.1, -23.2], [32.2, -21.6], [31.8, -20.1], [32.1, -18.6],
      [31.8, -17.3], [30.2, -16.85]]
   - [[30.0, -22.8], [30.5, -22.5], [31.0, -22.2], [31.5, -22.25], [31.45, -22.7], [30.7, -23.15], [30.1, -23.2]]
+illustration:
+  build: cobra
+  pose: doubleLoop
+  description: A long, highly polished cobra, flecked yellow-brown in front and darkening to a black tail.
+  color: '#a6823f'
+  belly: '#e2cf8e'
+  body: { slenderness: 37, hood: 2.1, tail: 0.18 }
+  head: { iris: '#2a1e16', eyeSize: 1.12 }
+  scales: { rows: 19, gloss: 1 }
+  layers:
+    - { type: wash, color: '#5e4424', along: [0.35, 1], fadeAlong: 0.35, opacity: 0.85 }
+    - { type: speckles, color: '#2a211a', density: 0.2, head: false }
+    - { type: speckles, color: '#2a211a', density: 0.4, along: [0.35, 1], fadeAlong: 0.25 }
+    - { type: wash, color: '#1f1c1c', along: [0.62, 1], fadeAlong: 0.3 }
+    - { type: speckles, color: '#3c2e22', density: 0.2, across: [1, 1.3], head: false }
+  headMarks:
+    - { type: cap, color: '#7e5c2e', y: [0, 0.6], blur: 0.5, opacity: 0.8 }
+    - { type: lips, color: '#e8dab0', y: [0.74, 1.1], blur: 0.2 }
+    - { type: sutures, color: '#211c19', y: [0.68, 1.15], size: 0.35 }
+  images:
+    - { view: body, caption: 'Flecked yellow-brown in front, darkening to a gleaming black tail.' }
+    - { view: hood, caption: 'It rears high with a long, narrow hood and a speckled yellow throat.' }
+    - { view: head, caption: 'The pale lip scales have black edges.' }
+    - { view: scales, caption: 'Highly polished scales, and a yellow belly with dark speckles.' }

@@ -58,3 +58,55 @@ range:
      [25.9, -23.6], [25.7, -24.7], [27.3, -25.2], [27.6, -26.6], [28.0, -28.3], [28.1, -29.7], [28.5, -30.8],
      [28.5, -32.3], [28.1, -33.5], [25.9, -34.5], [22.5, -34.6], [20.0, -35.3], [18.0, -34.7], [17.3, -32.8],
      [17.6, -31.7], [16.1, -29.0], [14.7, -27.0], [14.3, -24.6], [15.0, -23.1]]
+illustration:
+  build: cobra
+  pose: serpentine
+  seed: 2
+  description: A glossy, golden-yellow snake with a broad head and dark eyes.
+  color: '#d2a846'
+  belly: '#e2c66e'
+  head: { iris: '#2e2014' }
+  scales: { gloss: 0.7 }
+  layers:
+    - { type: wash, color: '#bd8c33', across: [0, 0.35], fadeAcross: 0.6, opacity: 0.6 }
+    - { type: speckles, color: '#9a6428', density: 0.04 }
+  forms:
+    speckled:
+      description: A glossy, yellow snake, heavily flecked with reddish brown.
+      pose: pile
+      layers:
+        - { type: speckles, color: '#6a3c1c', density: 0.32, across: [0, 1.3] }
+        - { type: mottle, color: '#7c4820', density: 0.22, size: 0.35, opacity: 0.8 }
+    copper:
+      description: A glossy, copper-brown snake with a broad head.
+      color: '#a3612f'
+      belly: '#c48c48'
+      pose: loop
+      layers:
+        - { type: wash, color: '#844822', across: [0, 0.35], fadeAcross: 0.6, opacity: 0.6 }
+        - { type: speckles, color: '#c9903e', density: 0.08 }
+    dark:
+      description: A glossy, dark mahogany-brown snake with a broad head.
+      color: '#3c271d'
+      belly: '#6e4a2c'
+      pose: spiral
+      layers: [{ type: speckles, color: '#634026', density: 0.15 }]
+    young:
+      description: A dull yellowish young cobra with a broad, dark brown band across its throat.
+      color: '#bfa462'
+      belly: '#e0d096'
+      body: { slenderness: 35, hood: 2.6 }
+      head: { size: 1.06, eyeSize: 1.12 }
+      layers:
+        - { type: stipple, color: '#86683a', density: 0.2, opacity: 0.6 }
+      headMarks:
+        - { type: throat, color: '#3e2a1e', x: [2, 3.6] }
+  images:
+    - { view: body, caption: 'The plain form is butter yellow to golden, and shiny.' }
+    - { view: hood, caption: 'It stands its ground with a broad hood. Adults have no throat band.' }
+    - { view: body, form: speckled, caption: 'The speckled form, common in the Western Cape, is flecked with reddish brown.' }
+    - { view: body, form: copper, caption: 'Copper-brown snakes are easily taken for a Mole Snake when the hood is down.' }
+    - { view: body, form: dark, caption: 'The dark form is mahogany to almost black.' }
+    - { view: hood, form: young, caption: 'The young have a wide, dark brown band across the throat.' }
+    - { view: head, caption: 'A short, broad head with a dark eye and round pupil.' }
+    - { view: scales, caption: 'Smooth, glossy scales, and a belly of much the same colour.' }

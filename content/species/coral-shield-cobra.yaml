@@ -56,3 +56,39 @@ range:
      [27.4, -31.3], [27.4, -32.9], [26.7, -33.7], [25.8, -34.3], [23.0, -33.95], [21.3, -34.1], [20.0, -34.5],
      [18.7, -34.1], [18.0, -33.6], [17.4, -32.8], [17.6, -31.7], [16.1, -29.0], [14.7, -27.0], [14.2, -24.4],
      [14.3, -22.4], [14.0, -20.6], [12.6, -19.1], [11.9, -18.0]]
+illustration:
+  build: stout
+  pose: meander
+  description: A short, coral-orange snake with black bands, a black bar through its eyes and a large shield on its nose.
+  color: '#d4673a'
+  belly: '#e8d4b0'
+  body: { slenderness: 25, neckRadius: 0.8, hood: 1.8 }
+  head: { shape: shieldNose, size: 0.94, iris: '#2c2018' }
+  scales: { gloss: 0.6 }
+  layers:
+    - { type: wash, color: '#e3a674', across: [0.7, 0.95], fadeAcross: 0.3, opacity: 0.7 }
+    - { type: scaleMarks, part: edge, color: '#a84626', size: 0.2, opacity: 0.4, head: false }
+    - { type: bands, color: '#211c1b', count: 27, width: 0.34, taper: 0.75, along: [0.08, 1], across: [0, 1.3], irregularity: 0.2 }
+  headMarks:
+    - { type: lips, color: '#ead2ac', blur: 0.3 }
+    - { type: line, color: '#211c1b', points: [[0.33, 0], [0.35, 0.6], [0.39, 1.05]], width: 0.12 }
+    - { type: line, color: '#211c1b', points: [[0.6, 0], [0.85, 0.55], [0.98, 0.95]], width: 0.15 }
+    - { type: collar, color: '#211c1b', x: [1.4, 2.05], y: [0, 1.5], slant: 0.15 }
+  forms:
+    namibian:
+      description: A stout, dirty pinkish-grey snake with faint bands and a black head.
+      color: '#b5a08c'
+      belly: '#e0d6c4'
+      pose: spiral
+      scales: { rows: 21 }
+      layers:
+        - { type: scaleMarks, part: edge, color: '#7a6656', size: 0.25, opacity: 0.6 }
+        - { type: bands, color: '#62503f', count: 27, width: 0.3, along: [0.08, 1], opacity: 0.35 }
+      headMarks:
+        - { type: cap, color: '#24201e', x: [0, 1.9], y: [0, 1.5], blur: 0.2 }
+  images:
+    - { view: body, caption: 'The southern form is orange to coral red, ringed with black.' }
+    - { view: hood, caption: 'It rears with a narrow hood, showing black bands across a pale throat.' }
+    - { view: head, caption: 'A large shield caps the snout, and a black bar runs through the eye.' }
+    - { view: body, form: namibian, caption: 'In central and northern Namibia it is drab and faintly banded, often with a black head.' }
+    - { view: scales, caption: 'Smooth, shiny scales. The black bands go right round the body.' }

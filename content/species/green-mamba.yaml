@@ -57,3 +57,23 @@ range:
      [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.4, -30.3], [30.0, -31.9], [29.0, -32.6], [28.6, -32.2],
      [29.3, -31.2], [29.9, -30.5], [30.5, -29.6], [31.3, -28.6], [31.8, -27.6], [31.9, -26.4], [32.3, -25.2],
      [33.6, -24.7], [34.6, -24.1], [34.7, -22.6], [34.2, -21.8], [32.9, -21.7], [32.4, -20.6], [32.55, -19.3]]
+illustration:
+  build: mamba
+  pose: loop
+  description: A long, slender, plain emerald-green snake with a narrow, flat-sided head and a pale green belly.
+  color: '#529c3a'
+  belly: '#b9d474'
+  body: { slenderness: 46, tail: 0.23 }
+  head: { iris: '#6c7030', width: 0.94, mouth: '#e2d0c8' }
+  scales: { rows: 19, gloss: 0.45, oblique: 0.6 }
+  layers:
+    - { type: wash, color: '#3c8a3c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: speckles, color: '#6cb044', density: 0.2, opacity: 0.6, head: false }
+    - { type: speckles, color: '#c9cc48', density: 0.015, head: false }
+  headMarks:
+    - { type: lips, color: '#b4d06c', blur: 0.4 }
+  images:
+    - { view: body, caption: 'Long, slender and an even emerald green, with no black markings.' }
+    - { view: head, caption: 'A long, coffin-shaped head. The eye is far smaller than that of a Boomslang.' }
+    - { view: gape, caption: 'The mouth is pale inside, unlike that of the Black Mamba.' }
+    - { view: scales, caption: 'Smooth green scales, the odd one yellow, and a light green belly.' }

@@ -53,3 +53,33 @@ range:
   - [[26.8, -18.2], [27.6, -17.0], [28.6, -16.0], [29.8, -15.3], [32.0, -15.5], [33.2, -16.2], [33.2, -17.0],
      [32.7, -17.9], [32.6, -19.2], [32.0, -20.0], [31.7, -21.0], [30.6, -21.4], [29.4, -21.0], [28.3, -20.1],
      [27.5, -19.1]]
+illustration:
+  build: burrower
+  pose: spiral
+  description: A shiny, grey-black snake with pairs of thin white rings and a small, blunt head.
+  color: '#2c2c2f'
+  belly: '#8f9398'
+  body: { slenderness: 29, tailTip: tapered }
+  head: { shape: small, size: 0.95, iris: '#241c18' }
+  scales: { rows: 13 }
+  layers:
+    - { type: bands, color: '#4c4d51', count: 19, width: 0.38, along: [0.03, 1], outline: '#dedbd2', outlineWidth: 0.8, irregularity: 0.1 }
+  headMarks:
+    - { type: cap, color: '#4c4d51', x: [0, 0.9], blur: 0.4 }
+    - { type: lips, color: '#9a9c9c', blur: 0.4 }
+  forms:
+    young:
+      description: A small, shiny snake ringed evenly in black and pale grey.
+      color: '#242224'
+      pose: serpentine
+      head: { size: 1.05 }
+      layers:
+        - { type: bands, color: '#d3d2cc', count: 19, width: 0.48, along: [0.03, 1], irregularity: 0.1 }
+      headMarks:
+        - { type: cap, color: '#bab9b2', x: [0, 1], y: [0, 1.5] }
+        - { type: polygon, color: '#242224', points: [[0.4, 0], [0.75, 0.12], [1.05, 0.45], [1.05, 0]] }
+  images:
+    - { view: body, caption: 'In adults only the edges of the pale bands survive, as pairs of thin white rings.' }
+    - { view: body, form: young, caption: 'On the young, black and pale bands are about equally wide.' }
+    - { view: head, caption: 'A small, blunt, grey head with a round pupil.' }
+    - { view: scales, caption: 'Polished scales with thin crosslines, above a steely grey belly.' }

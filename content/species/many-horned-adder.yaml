@@ -54,3 +54,30 @@ range:
      [19.1, -29.3], [18.6, -29.9], [19.1, -30.7], [19.2, -31.7], [19.0, -32.5], [18.5, -32.8], [17.8, -32.4],
      [17.6, -31.6], [16.8, -30.4], [16.1, -29.0], [15.2, -28.1], [14.6, -26.6]]
   - [[19.2, -34.35], [19.6, -34.25], [20.0, -34.4], [20.1, -34.9], [19.7, -35.15], [19.2, -34.9]]
+illustration:
+  build: dwarfAdder
+  pose: hairpin
+  seed: 3
+  description: A small, stout, grey adder with rows of dark, pale-edged blotches and a tuft of horns over each eye.
+  color: '#92908d'
+  belly: '#dcd6c8'
+  head: { horns: tuft, iris: '#b0a48c' }
+  layers:
+    - { type: speckles, color: '#6a625a', density: 0.25 }
+    - { type: blotches, shape: rectangle, color: '#3c332d', count: 24, at: 0.14, width: 0.34, length: 0.48, stagger: 0.12, outline: '#d8d2c6', outlineWidth: 0.7 }
+    - { type: blotches, color: '#4c423a', count: 24, at: 0.66, width: 0.26, length: 0.42, outline: '#cfc9bd', outlineWidth: 0.6 }
+    - { type: stipple, color: '#6a625a', across: [0.9, 1.3], density: 0.2 }
+  headMarks:
+    - { type: polygon, color: '#4c423a', points: [[0.42, 0], [0.92, 0.42], [0.95, 0.2], [0.75, 0]], outline: '#cfc9bd' }
+    - { type: line, color: '#463c35', points: [[0.4, 0.65], [0.75, 0.95]], width: 0.1, outline: '#d8d2c6' }
+    - { type: line, color: '#463c35', points: [[0.33, 0.7], [0.3, 1]], width: 0.06 }
+  forms:
+    brown:
+      description: A small, stout, reddish-brown adder with dark blotches and a tuft of horns over each eye.
+      color: '#a5795a'
+      pose: crescent
+  images:
+    - { view: body, caption: 'Stocky and grey, with rows of dark, squarish, pale-edged blotches.' }
+    - { view: head, caption: 'A tuft of several horns stands over each eye.' }
+    - { view: body, form: brown, caption: 'Reddish-brown snakes are less common, and have the same bristling brows.' }
+    - { view: scales, caption: 'The upper blotches merge across the spine. The pale belly is finely speckled.' }

@@ -56,3 +56,38 @@ range:
      [33.0, -28.4], [31.4, -30.3], [29.7, -32.1], [28.8, -31.4], [28.9, -30.2], [29.3, -29.5], [28.9, -28.4],
      [29.2, -27.2], [27.0, -27.1], [25.9, -27.9], [24.9, -28.5], [24.1, -27.7], [24.1, -25.3], [24.7, -23.6],
      [25.4, -22.2], [25.2, -21.0], [23.6, -21.5], [21.0, -21.0], [18.5, -20.6], [16.2, -20.6], [15.5, -19.7]]
+illustration:
+  build: cobra
+  pose: meander
+  description: An olive-brown cobra with black-edged scales and a salmon-pink throat crossed by ragged black bars.
+  color: '#857558'
+  belly: '#dea688'
+  body: { slenderness: 34, hood: 2.5 }
+  head: { iris: '#2a1e16', size: 0.97, eyeSize: 1.05 }
+  scales: { rows: 23, gloss: 0.45, gap: 0.25, skin: '#24201c' }
+  layers:
+    - { type: wash, color: '#6c624e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, part: edge, color: '#28221d', size: 0.2, opacity: 0.6, head: false }
+    - { type: speckles, color: '#5c463a', across: [1, 1.3], density: 0.08, opacity: 0.7, head: false }
+  headMarks:
+    - { type: lips, color: '#cfae8c', blur: 0.3 }
+    - { type: sutures, color: '#24201c', size: 0.3, y: [0.72, 1.1] }
+    - { type: polygon, color: '#24201e', points: [[1.8, 1.5], [1.75, 1.15], [1.95, 1.05], [2, 1.5]], density: 0.85 }
+    - { type: throat, color: '#24201e', x: [2.35, 3], slant: 0.2, density: 0.94 }
+    - { type: throat, color: '#24201e', x: [3.45, 3.7], density: 0.8 }
+    - { type: throat, color: '#24201e', x: [4.05, 4.25], density: 0.6 }
+    - { type: spot, color: '#24201e', at: [4.7, 1.2], size: 0.2 }
+  forms:
+    grey:
+      description: A slate-grey cobra with black-edged scales and a barred, yellowish throat.
+      color: '#84857c'
+      belly: '#dcc294'
+      pose: figureEight
+      layers:
+        - { type: scaleMarks, part: edge, color: '#28221d', size: 0.2, opacity: 0.6, head: false }
+  images:
+    - { view: body, caption: 'Olive-brown with a fine, dark net over the scales. It can spit without a hood.' }
+    - { view: hood, caption: 'Ragged black bars and blotches cross a salmon-pink throat.' }
+    - { view: head, caption: 'A blunt head, with the pale lip scales outlined in black.' }
+    - { view: body, form: grey, caption: 'Some are slate grey, and the young are often a light olive-grey.' }
+    - { view: scales, caption: 'Every scale is edged in black, and the belly is pinkish.' }

@@ -52,3 +52,29 @@ range:
   - [[14.5, -26.1], [15.5, -26.0], [16.0, -26.7], [16.4, -27.4], [16.9, -28.2], [17.3, -29.0], [17.6, -29.8],
      [17.9, -30.6], [18.35, -31.5], [17.9, -31.9], [17.2, -31.1], [16.6, -29.9], [16.0, -28.9], [15.2, -28.0],
      [14.7, -27.0]]
+illustration:
+  build: sidewinder
+  pose: crescent
+  seed: 4
+  description: A tiny, plump, peppered grey-beige adder with three rows of rounded dark blotches and no horns.
+  color: '#b5a892'
+  belly: '#ddd6c6'
+  body: { slenderness: 13 }
+  head: { size: 1.05, eyeSize: 1.08, iris: '#bfae8a' }
+  scales: { rows: 25 }
+  layers:
+    - { type: speckles, color: '#e0d6c2', density: 0.25 }
+    - { type: blotches, color: '#51443a', count: 22, width: 0.36, length: 0.58, irregularity: 0.45 }
+    - { type: blotches, color: '#a38e72', count: 22, width: 0.15, length: 0.25, irregularity: 0.45 }
+    - { type: blotches, color: '#5a4c40', count: 22, at: 0.56, width: 0.28, length: 0.5, offset: 0.5, irregularity: 0.45 }
+    - { type: blotches, color: '#c2b296', count: 22, at: 0.56, width: 0.1, length: 0.2, offset: 0.5, irregularity: 0.45 }
+    - { type: speckles, color: '#6c5e50', density: 0.1, across: [0, 1.3] }
+    - { type: stipple, color: '#4c4238', density: 0.35, across: [0, 1.3], opacity: 0.7 }
+    - { type: wash, color: '#3a322c', along: [0.96, 1], across: [0, 1.3] }
+  headMarks:
+    - { type: spot, color: '#5a4c40', at: [0.78, 0.24], size: 0.14, density: 0.7 }
+    - { type: line, color: '#5a4c40', points: [[0.42, 0.68], [0.7, 0.96]], width: 0.08, density: 0.7 }
+  images:
+    - { view: body, caption: 'Tiny and peppered, with three rows of rounded, pale-centred blotches.' }
+    - { view: head, caption: 'The eyes face sideways from under a low brow, with no true horn.' }
+    - { view: scales, caption: 'Both the back and the belly are speckled like coarse sand.' }

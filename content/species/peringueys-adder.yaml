@@ -51,3 +51,22 @@ range:
   - [[11.3, -16.8], [12.3, -16.8], [12.6, -18.0], [13.4, -19.1], [14.1, -20.3], [14.4, -21.4], [15.2, -22.4],
      [15.7, -23.6], [16.0, -24.8], [16.1, -26.2], [16.4, -27.4], [16.7, -28.3], [16.1, -28.8], [15.2, -28.0],
      [14.6, -26.6], [14.0, -24.2], [13.9, -22.5], [12.4, -19.8], [11.3, -18.2]]
+illustration:
+  build: sidewinder
+  pose: sidewind
+  description: A tiny, sand-coloured adder with faint spots, a black tail tip, and eyes on top of its flat head.
+  color: '#cfa878'
+  belly: '#eee6d6'
+  head: { eyesOnTop: true, eyeSize: 0.85, height: 0.78, iris: '#cfa878' }
+  layers:
+    - { type: speckles, color: '#ead6b4', density: 0.25 }
+    - { type: speckles, color: '#96704c', density: 0.07 }
+    - { type: blotches, color: '#86664e', count: 30, width: 0.16, length: 0.3, opacity: 0.8 }
+    - { type: blotches, color: '#86664e', count: 30, at: 0.5, offset: 0.5, width: 0.14, length: 0.28, opacity: 0.8 }
+    - { type: stipple, color: '#8c6a50', density: 0.2, opacity: 0.5, across: [0, 0.9] }
+    - { type: wash, color: '#241e1a', along: [0.95, 1], across: [0, 1.3] }
+  images:
+    - { view: body, caption: 'A tiny, sand-coloured sidewinder with faint spots. Some have a black tail tip.' }
+    - { view: headTop, caption: 'Both eyes look upward, so that it can watch while buried in sand.' }
+    - { view: head, caption: 'The eyes sit high on the flat head, and there are no horns.' }
+    - { view: scales, caption: 'Finely stippled, dune-coloured scales and a white belly.' }

@@ -57,3 +57,33 @@ range:
      [31.4, -30.3], [28.1, -33.5], [25.9, -34.5], [22.5, -34.6], [20.3, -34.9], [20.0, -33.8], [22.4, -33.2],
      [24.8, -32.2], [25.2, -31.3], [23.7, -30.5], [23.6, -29.1], [26.0, -28.8], [26.7, -27.8], [25.5, -26.7],
      [25.8, -24.6], [27.2, -22.8], [28.1, -21.7], [26.8, -20.3], [25.4, -19.2], [23.5, -20.1], [20.1, -19.4]]
+illustration:
+  build: stout
+  pose: crescent
+  description: A stout, grey-brown snake with dark, pale-edged diamonds down its back and a dark V on its head.
+  color: '#9a8b72'
+  belly: '#dcd4c2'
+  body: { slenderness: 21, tail: 0.1 }
+  head: { shape: nightAdder, iris: '#7a6240' }
+  scales: { keel: 0.25, gloss: 0.2 }
+  layers:
+    - { type: blotches, shape: diamond, color: '#3e2f23', count: 23, width: 0.72, length: 0.76, along: [0.04, 1], outline: '#e6ddc6', outlineWidth: 0.6, irregularity: 0.2 }
+    - { type: chevrons, color: '#4c3c2c', count: 23, width: 0.2, slant: -0.8, across: [0.5, 0.88], irregularity: 0.6, opacity: 0.85 }
+  headMarks:
+    - { type: polygon, color: '#2c2119', points: [[0.36, 0], [1.12, 0.56], [1.2, 0.34], [0.74, 0]], outline: '#d2c6aa', outlineWidth: 0.6 }
+    - { type: line, color: '#4c3c2c', points: [[0.42, 0.65], [0.8, 0.92]], width: 0.045, opacity: 0.8 }
+    - { type: sutures, color: '#4c3c2c', size: 0.2, opacity: 0.7 }
+  forms:
+    faint:
+      description: A stout, olive snake with only weak diamonds and a dark V on its head.
+      color: '#7f7a56'
+      pose: coil
+      layers:
+        - { type: blotches, shape: diamond, color: '#4a442c', count: 23, width: 0.66, length: 0.7, along: [0.04, 1], opacity: 0.4 }
+        - { type: speckles, color: '#666040', density: 0.15 }
+  images:
+    - { view: body, caption: 'A row of dark, pale-edged diamonds runs down the back.' }
+    - { view: headTop, caption: 'A single, bold V on the head points forward between the eyes.' }
+    - { view: head, caption: 'A rounded snout, large head shields and a round pupil, unlike a Puff Adder.' }
+    - { view: body, form: faint, caption: 'Some are olive with a weak pattern, mainly in the north.' }
+    - { view: scales, caption: 'Velvety, faintly keeled scales and a pearly belly.' }

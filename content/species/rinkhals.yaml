@@ -60,3 +60,41 @@ range:
      [32.1, -27.9], [32.0, -29.2], [31.4, -30.3], [30.0, -31.9], [28.1, -33.5], [25.9, -34.5], [22.5, -34.6],
      [20.0, -35.3], [18.0, -34.7], [17.6, -33.2], [18.1, -32.3]]
   - [[32.3, -17.9], [32.8, -17.45], [33.35, -17.7], [33.4, -18.4], [33.2, -19.0], [32.7, -19.1], [32.3, -18.6]]
+illustration:
+  build: cobra
+  pose: spiral
+  description: A stout, dull, keeled snake banded in black and yellowish tan, with pale bars across its dark throat.
+  color: '#2b2623'
+  belly: '#322e2b'
+  body: { slenderness: 26, hood: 3 }
+  head: { iris: '#241c16', size: 0.96, eyeSize: 1.08 }
+  scales: { rows: 19, keel: 0.9, gloss: 0.25 }
+  layers:
+    - { type: bands, color: '#cc9f52', count: 42, width: 0.42, along: [0.02, 1], across: [0, 0.95], irregularity: 0.55 }
+    - { type: speckles, color: '#26221f', density: 0.12 }
+  headMarks:
+    - { type: cap, color: '#3d352e', x: [0, 0.9], y: [0, 1], blur: 0.5 }
+    - { type: throat, color: '#24201e', x: [0.9, 5] }
+    - { type: throat, color: '#e6dfcc', x: [2.5, 2.95] }
+    - { type: throat, color: '#e6dfcc', x: [3.6, 3.95] }
+  forms:
+    black:
+      description: A stout, dull, keeled, sooty-black snake with pale bars across its throat.
+      color: '#35302c'
+      pose: pile
+      layers: [{ type: speckles, color: '#5a5044', density: 0.18 }]
+    speckled:
+      description: A stout, dull, olive-brown snake with dark speckles and a blackish head.
+      color: '#756850'
+      pose: meander
+      layers:
+        - { type: speckles, color: '#302a24', density: 0.3 }
+        - { type: speckles, color: '#9c8e70', density: 0.12, head: false }
+  images:
+    - { view: body, caption: 'The banded form is black with yellow or orange bands, and its scales are dull.' }
+    - { view: hood, form: black, caption: 'White bars across a dark throat mark the Rinkhals. It can spit from this pose.' }
+    - { view: body, form: black, caption: 'Highveld snakes are often plain, sooty black or dark brown.' }
+    - { view: hood, caption: 'The banded form shows the same white throat bars when it rears.' }
+    - { view: body, form: speckled, caption: 'Others are speckled olive or grey-brown, with a darker head.' }
+    - { view: head, caption: 'A short, dark head with a fairly large eye.' }
+    - { view: scales, caption: 'The scales are keeled, unlike those of true cobras. The belly is dark.' }

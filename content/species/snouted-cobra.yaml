@@ -56,3 +56,43 @@ range:
      [35.5, -20.1], [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.3, -30.0], [30.6, -29.9],
      [30.1, -29.1], [30.1, -27.7], [30.9, -26.8], [30.2, -26.35], [28.2, -26.4], [26.3, -26.6], [24.6, -26.4],
      [24.0, -25.2], [24.1, -23.6], [24.6, -21.7], [25.0, -19.8]]
+illustration:
+  build: cobra
+  pose: spiral
+  seed: 2
+  description: A big, thickset, yellowish grey-brown cobra with a large head and a mottled yellow belly.
+  color: '#8a7856'
+  belly: '#dcc680'
+  body: { slenderness: 28, hood: 3.3 }
+  head: { iris: '#2a1e16', size: 1.06, snoutTilt: 0.15 }
+  scales: { rows: 19, gloss: 0.42 }
+  layers:
+    - { type: wash, color: '#5e523e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: scaleMarks, part: base, color: '#453a2c', size: 0.3, opacity: 0.45, head: false }
+    - { type: mottle, color: '#5c4830', across: [1, 1.3], density: 0.28, size: 0.35, opacity: 0.8, head: false }
+  headMarks:
+    - { type: lips, color: '#c9b478', blur: 0.4 }
+    - { type: throat, color: '#3a2e26', x: [2.5, 3.6] }
+  forms:
+    banded:
+      description: A big, blue-black cobra with wide, yellowish-cream bands.
+      color: '#28282d'
+      pose: meander
+      layers:
+        - { type: bands, color: '#d6c080', count: 10, width: 0.33, along: [0.1, 1], across: [0, 1.3] }
+        - { type: speckles, color: '#3c362e', density: 0.06 }
+        - { type: mottle, color: '#3c342c', across: [1, 1.3], density: 0.3, size: 0.35, head: false }
+    dark:
+      description: A big, thickset, blue-black cobra with yellowish lips.
+      color: '#34343a'
+      pose: loop
+      layers:
+        - { type: speckles, color: '#4e4a44', density: 0.2 }
+        - { type: mottle, color: '#3c342c', across: [1, 1.3], density: 0.5, size: 0.4, head: false }
+  images:
+    - { view: body, caption: 'Big and thickset. The plain form is usually yellowish grey or brown.' }
+    - { view: hood, caption: 'A very broad hood, with one dark band across a mottled yellow throat.' }
+    - { view: body, form: banded, caption: 'The banded form has 7 to 11 pale bands, each about half as wide as the gaps.' }
+    - { view: body, form: dark, caption: 'Some plain adults are blue-black above.' }
+    - { view: head, caption: 'A large, deep head with yellowish lips and a slightly projecting snout.' }
+    - { view: scales, caption: 'Smooth scales, and a yellow belly with darker blotches.' }

@@ -55,3 +55,26 @@ range:
      [36.0, -22.0], [36.0, -24.5], [33.5, -25.9], [33.0, -28.4], [31.4, -30.3], [30.2, -31.6], [29.5, -31.2],
      [30.0, -30.0], [30.1, -28.8], [30.5, -27.6], [30.0, -26.4], [29.3, -25.7], [27.1, -25.6], [26.9, -23.9],
      [27.8, -22.8], [28.8, -22.1], [27.4, -21.4], [26.6, -20.0], [25.4, -18.7], [25.6, -17.6], [27.2, -17.2]]
+illustration:
+  build: stout
+  pose: hairpin
+  description: A stubby, pinkish-brown snake with dark blotches, a dark V on its head and an upturned snout.
+  color: '#ab8b78'
+  belly: '#dcd0c0'
+  body: { slenderness: 17, tail: 0.075 }
+  head: { shape: nightAdder, snoutTilt: 1, iris: '#8a6a44' }
+  scales: { rows: 17, keel: 0.25, gloss: 0.15 }
+  layers:
+    - { type: wash, color: '#86665a', across: [0, 0.3], fadeAcross: 0.12, opacity: 0.75, head: false }
+    - { type: blotches, shape: diamond, color: '#3a2820', count: 23, width: 0.66, length: 0.6, along: [0.04, 1], outline: '#c9b09a', outlineWidth: 0.3 }
+    - { type: chevrons, color: '#48332a', count: 23, width: 0.2, slant: -1, across: [0.45, 0.9], irregularity: 0.4, opacity: 0.9 }
+    - { type: stipple, color: '#6c5446', density: 0.15, opacity: 0.5 }
+  headMarks:
+    - { type: polygon, color: '#30211b', points: [[0.38, 0], [1.1, 0.56], [1.18, 0.34], [0.72, 0]], outline: '#d2bca6', outlineWidth: 0.4 }
+    - { type: line, color: '#48332a', points: [[0.42, 0.65], [0.82, 0.94]], width: 0.06 }
+    - { type: sutures, color: '#48332a', size: 0.22, opacity: 0.8 }
+  images:
+    - { view: body, caption: 'Short and stubby, with dark blotches on the back and slanting bars on the flanks.' }
+    - { view: head, caption: 'The tip of the snout turns up. The pupil is round.' }
+    - { view: headTop, caption: 'From above, a bold V points forward towards the turned-up nose.' }
+    - { view: scales, caption: 'The blotches lie on a darker band along the spine. The scales are soft and matt.' }

@@ -55,3 +55,26 @@ range:
      [17.9, -33.8], [17.5, -33.3]]
   - [[19.0, -34.4], [19.3, -34.2], [19.9, -34.3], [20.5, -34.2], [20.95, -34.25], [21.0, -34.75], [20.4, -35.1],
      [19.9, -35.25], [19.1, -34.95]]
+illustration:
+  build: dwarfAdder
+  pose: coil
+  description: A small, squat, ash-grey adder with paired brown blotches and a short tuft over each eye.
+  color: '#aaa59e'
+  belly: '#d8d3c8'
+  body: { slenderness: 14 }
+  head: { horns: stub, iris: '#b5ab9a' }
+  layers:
+    - { type: speckles, color: '#827c76', density: 0.25 }
+    - { type: speckles, color: '#c4b2a6', density: 0.12 }
+    - { type: blotches, color: '#54392a', count: 25, at: 0.21, width: 0.3, length: 0.52, stagger: 0.1, outline: '#c9c3b8', outlineWidth: 0.4 }
+    - { type: blotches, color: '#8a5d3a', count: 25, at: 0.21, width: 0.13, length: 0.24, stagger: 0.1, opacity: 0.8 }
+    - { type: blotches, color: '#5a4a3f', count: 25, at: 0.74, width: 0.22, length: 0.42 }
+    - { type: speckles, color: '#625a52', across: [0.95, 1.3], density: 0.25 }
+  headMarks:
+    - { type: polygon, color: '#5a4638', points: [[0.42, 0], [0.6, 0.28], [0.92, 0.36], [0.85, 0]], density: 0.9 }
+    - { type: line, color: '#5a4638', points: [[0.42, 0.65], [0.74, 0.96]], width: 0.1, outline: '#dcd7cc' }
+    - { type: line, color: '#5a4638', points: [[0.33, 0.75], [0.3, 1]], width: 0.055 }
+  images:
+    - { view: body, caption: 'Ash grey like weathered limestone, with brown blotches in pairs along the spine.' }
+    - { view: head, caption: 'A short clump of pointed scales above the eye, and a dark mark on the crown.' }
+    - { view: scales, caption: 'The paired blotches lie side by side. The belly is dirty white with dark flecks.' }

@@ -56,3 +56,39 @@ range:
      [36.0, -24.5], [33.5, -25.9], [33.0, -26.7], [31.8, -26.8], [31.0, -25.9], [30.3, -25.3], [29.6, -25.95],
      [28.0, -26.0], [26.7, -25.3], [24.2, -26.1], [22.5, -26.0], [21.2, -24.7], [19.9, -24.2], [18.7, -25.1],
      [16.7, -25.0], [15.8, -23.6], [14.6, -22.9]]
+illustration:
+  build: stout
+  pose: hairpin
+  description: A short, thick, orange-buff snake with dark blotches, a black head and neck, and a large shield on its nose.
+  color: '#c09064'
+  belly: '#e8dec8'
+  body: { slenderness: 20, neckRadius: 0.8, hood: 1.8 }
+  head: { shape: shieldNose, iris: '#3a2818', width: 1.06 }
+  scales: { rows: 23, keel: 0.35, gloss: 0.3 }
+  layers:
+    - { type: scaleMarks, part: base, color: '#5c3e28', density: 0.55, head: false }
+    - { type: speckles, color: '#e2c8a0', density: 0.12, head: false }
+    - { type: blotches, color: '#4a3222', count: 24, width: 0.6, length: 0.45, irregularity: 0.7 }
+    - { type: blotches, color: '#5c3e28', count: 24, at: 0.66, offset: 0.5, width: 0.18, length: 0.26, irregularity: 0.8 }
+  headMarks:
+    - { type: cap, color: '#241d1a', x: [0.26, 1.6], y: [0, 0.85] }
+    - { type: lips, color: '#e6dcc6', x: [0.15, 0.95], y: [0.8, 1] }
+    - { type: line, color: '#241d1a', points: [[0.35, 0.6], [0.38, 1]], width: 0.11 }
+    - { type: line, color: '#241d1a', points: [[0.65, 0.7], [0.8, 1]], width: 0.16 }
+    - { type: throat, color: '#ece4d2', x: [0.95, 1.85], y: [0.7, 1.5] }
+    - { type: collar, color: '#241d1a', x: [1.2, 2], y: [0, 0.6] }
+    - { type: collar, color: '#241d1a', x: [1.8, 3], y: [0, 1.5] }
+  forms:
+    western:
+      description: A short, thick, speckled salmon-buff snake with a black head and neck.
+      color: '#cba27e'
+      pose: crescent
+      layers:
+        - { type: scaleMarks, part: base, color: '#6c4c34', density: 0.6, head: false }
+        - { type: blotches, color: '#7a583c', count: 28, width: 0.3, length: 0.3, irregularity: 0.8, opacity: 0.5 }
+  images:
+    - { view: body, caption: 'Short and thick with a black head and neck. Lowveld snakes are boldly blotched.' }
+    - { view: head, caption: 'A very large shield covers the tip of the snout.' }
+    - { view: hood, caption: 'The narrow hood shows a white throat patch above a broad black band.' }
+    - { view: body, form: western, caption: 'Western snakes are finely speckled, with only indistinct blotches.' }
+    - { view: scales, caption: 'Dark-flecked, orange-buff scales and a white belly.' }

@@ -58,3 +58,41 @@ range:
      [33.5, -25.9], [33.0, -28.4], [31.4, -30.3], [29.0, -32.6], [28.1, -32.3], [28.2, -30.6], [29.2, -29.4],
      [28.5, -28.9], [27.3, -29.6], [26.2, -30.5], [22.8, -30.5], [22.0, -29.3], [22.2, -27.9], [19.7, -27.5],
      [19.1, -26.6], [20.3, -25.3], [22.0, -24.6], [21.8, -22.9], [19.0, -22.3], [16.3, -22.3], [15.0, -20.7]]
+illustration:
+  build: burrower
+  pose: loop
+  description: A fairly stout, shiny, slate-grey snake with pinkish lower sides and a slightly pointed snout.
+  color: '#4a464c'
+  belly: '#e4d4c0'
+  body: { slenderness: 27, tail: 0.08, tailTip: tapered }
+  head: { shape: small, width: 0.92, height: 0.9, size: 1.08, eyeSize: 0.9, iris: '#241c18' }
+  scales: { rows: 13, iridescence: 0.15 }
+  layers:
+    - { type: wash, color: '#37343a', across: [0, 0.3], fadeAcross: 0.4, opacity: 0.7 }
+    - { type: wash, color: '#c29480', across: [0.72, 0.95], fadeAcross: 0.2, opacity: 0.9 }
+  headMarks:
+    - { type: lips, color: '#d9c4ae', blur: 0.3 }
+  forms:
+    young:
+      description: A small, shiny snake with broad chocolate and pinkish-cream bands and a pale head.
+      color: '#3a2822'
+      pose: meander
+      layers:
+        - { type: bands, color: '#e4c4a8', count: 23, width: 0.47, along: [0.03, 1], irregularity: 0.15 }
+        - { type: wash, color: '#e4d4c0', across: [0.88, 1.3], fadeAcross: 0.05 }
+      headMarks:
+        - { type: cap, color: '#dcc2a6', x: [0, 1], y: [0, 1.5] }
+        - { type: polygon, color: '#3a2822', points: [[0.3, 0], [0.7, 0.14], [1.05, 0.5], [1.05, 0]] }
+    banded:
+      description: A shiny, dark brown snake with narrow, light-edged bands.
+      color: '#3c322f'
+      pose: pile
+      layers:
+        - { type: bands, color: '#806452', count: 26, width: 0.18, along: [0.03, 1], outline: '#e2d4b8', outlineWidth: 0.7, irregularity: 0.15 }
+        - { type: wash, color: '#d2b098', across: [0.82, 0.95], fadeAcross: 0.12 }
+  images:
+    - { view: body, caption: 'Most adults are plain slate grey, with a pinkish flush low on the sides.' }
+    - { view: body, form: young, caption: 'The young are broadly banded in chocolate and pinkish cream.' }
+    - { view: body, form: banded, caption: 'Adults from inland KwaZulu-Natal keep narrow, light-edged bands.' }
+    - { view: head, caption: 'A narrow, slightly pointed head with pale lips and a small eye.' }
+    - { view: scales, caption: 'Big, smooth scales shade from slate through pink to a cream belly.' }

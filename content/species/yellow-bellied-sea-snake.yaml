@@ -59,3 +59,21 @@ range:
      [35.05, -22.2], [34.7, -21.0], [34.4, -19.9], [35.3, -19.0], [36.2, -18.4], [37.3, -18.9], [36.3, -20.3],
      [36.7, -22.2], [36.5, -24.7], [34.1, -26.2], [33.5, -28.6], [31.9, -30.6], [30.3, -32.4], [28.3, -34.0],
      [25.9, -35.0], [22.5, -35.2], [20.0, -35.7], [18.1, -35.0]]
+illustration:
+  build: sea
+  description: A flat-sided snake, black above and yellow below, with a long head and a spotted, paddle-shaped tail.
+  color: '#dcbb3e'
+  belly: '#cdb054'
+  head: { iris: '#2c2a20' }
+  layers:
+    - { type: wash, color: '#e8ce4c', across: [0.5, 0.68], fadeAcross: 0.1 }
+    - { type: wash, color: '#e4dcaa', along: [0.85, 1], across: [0, 1.3], fadeAlong: 0.08 }
+    - { type: wash, color: '#1f2023', along: [0, 0.86], across: [0, 0.46], fadeAcross: 0.02 }
+    - { type: blotches, color: '#1f2023', count: 26, width: 0.85, length: 0.66, along: [0.83, 1] }
+    - { type: blotches, color: '#1f2023', count: 26, at: 0.92, offset: 0.5, width: 0.42, length: 0.6, along: [0.8, 1] }
+  headMarks:
+    - { type: cap, color: '#1f2023', y: [0, 0.78] }
+  images:
+    - { view: body, caption: 'Black above and yellow below, with a flat, spotted tail like a paddle.' }
+    - { view: head, caption: 'A long, narrow head, dark on top and yellow along the lip.' }
+    - { view: scales, caption: 'Small, tile-like scales all round the body, with no broad belly plates.' }

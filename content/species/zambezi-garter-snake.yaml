@@ -56,3 +56,33 @@ range:
      [37.0, -18.7], [35.5, -20.1], [35.1, -20.9], [33.9, -21.5], [32.8, -22.3], [32.7, -23.8], [33.5, -25.2],
      [33.3, -26.8], [33.0, -28.4], [32.0, -29.1], [31.3, -28.2], [30.5, -27.1], [30.0, -25.8], [28.8, -24.9],
      [27.3, -25.55], [25.1, -25.5], [25.3, -24.3], [26.4, -23.2], [26.3, -22.3], [23.7, -22.0], [22.9, -20.6]]
+illustration:
+  build: burrower
+  pose: meander
+  description: A glossy, blackish snake with traces of fine white lines, a short, rounded head and a very short tail.
+  color: '#2e2725'
+  belly: '#77706a'
+  body: { slenderness: 28, tailTip: tapered }
+  head: { shape: small, iris: '#241c18' }
+  scales: { rows: 13 }
+  layers:
+    - { type: wash, color: '#4a3e38', across: [0.7, 0.95], fadeAcross: 0.25, opacity: 0.7 }
+    - { type: bands, color: '#2e2725', count: 15, width: 0.13, along: [0.03, 1], outline: '#d8d2c4', outlineWidth: 0.5, opacity: 0.5, irregularity: 0.15 }
+  headMarks:
+    - { type: throat, color: '#d6cfc0', x: [0, 1.6], y: [1, 1.5], blur: 0.5 }
+  forms:
+    young:
+      description: A small, glossy black snake with narrow, yellowish-white bands and a whitish head.
+      color: '#26211f'
+      pose: wave
+      head: { size: 1.08 }
+      layers:
+        - { type: bands, color: '#e8dfb4', count: 15, width: 0.22, along: [0.04, 1], irregularity: 0.15 }
+      headMarks:
+        - { type: cap, color: '#ddd6c4', x: [0, 1], y: [0, 1.5] }
+        - { type: polygon, color: '#26211f', points: [[0.4, 0], [0.75, 0.1], [1.05, 0.4], [1.05, 0]] }
+  images:
+    - { view: body, caption: 'Adults are glossy black or dark brown, with at most a trace of fine, paired lines.' }
+    - { view: body, form: young, caption: 'The young have a whitish head and pale bands much narrower than the black gaps.' }
+    - { view: head, caption: 'A short, rounded head with a pale throat and no neck.' }
+    - { view: scales, caption: 'Large, shiny scales. The belly is dusky grey, not white.' }

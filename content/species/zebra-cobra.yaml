@@ -59,3 +59,45 @@ range:
      [19.4, -24.5], [20.1, -25.8], [22.6, -26.7], [22.9, -28.3], [23.1, -29.6], [22.9, -30.5], [21.6, -31.2],
      [20.9, -32.4], [20.0, -33.2], [19.1, -33.9], [18.4, -33.95], [18.3, -32.7], [17.6, -31.7], [16.1, -29.0],
      [14.9, -27.0], [14.4, -24.5], [13.9, -22.5], [12.4, -19.8], [11.3, -18.2]]
+illustration:
+  build: cobra
+  pose: serpentine
+  description: A pale cobra ringed with dozens of narrow black bands, with a black head and neck.
+  color: '#c4b5a0'
+  belly: '#d9cbb8'
+  body: { slenderness: 34, hood: 2.5 }
+  head: { iris: '#241c16' }
+  scales: { gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#a08c74', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: bands, color: '#262120', count: 60, width: 0.5, taper: 0.8, across: [0, 1.3], irregularity: 0.45 }
+  headMarks:
+    - { type: cap, color: '#262120', x: [0, 3.8], y: [0, 1.5] }
+    - { type: cap, color: '#433830', x: [0, 0.9], y: [0, 1.1], blur: 0.5 }
+  forms:
+    black:
+      description: A smooth, solid black cobra with a broad, blunt head.
+      color: '#252325'
+      belly: '#3e3d40'
+      pose: loop
+      layers:
+        - { type: speckles, color: '#343236', density: 0.2 }
+      headMarks:
+        - { type: throat, color: '#262426', x: [1, 4] }
+    young:
+      description: A grey young cobra with a black head and neck.
+      color: '#8b8b88'
+      belly: '#a9a8a4'
+      pose: wave
+      layers:
+        - { type: scaleMarks, part: edge, color: '#555452', size: 0.2, opacity: 0.5 }
+      headMarks:
+        - { type: cap, color: '#252325', x: [0, 3.8], y: [0, 1.5], blur: 0.4 }
+  images:
+    - { view: body, caption: 'The northern form, the true Zebra Cobra, has dozens of narrow black bands.' }
+    - { view: hood, caption: 'A black head, hood and throat rise above the striped body. It spits accurately.' }
+    - { view: body, form: black, caption: 'The southern form, the Black Spitting Cobra, is solid black as an adult.' }
+    - { view: hood, form: black, caption: 'The Black Spitting Cobra has no white throat bars, unlike a Rinkhals.' }
+    - { view: body, form: young, caption: 'A young Black Spitting Cobra is grey, with a black head and neck.' }
+    - { view: head, caption: 'The broad, blunt head is dark even on the banded form.' }
+    - { view: scales, caption: 'Smooth scales, with black bands that continue across the belly.' }
