@@ -59,3 +59,26 @@ range:
      [15.9, -21.2], [16.4, -20.1]]
   - [[26.0, -21.4], [27.0, -21.4], [28.1, -22.0], [29.5, -22.4], [30.6, -23.0], [30.6, -24.0], [30.0, -25.0],
      [29.1, -25.9], [28.4, -26.5], [27.5, -26.5], [26.5, -25.6], [25.0, -25.1], [24.9, -23.2], [25.4, -22.2]]
+illustration:
+  build: burrower
+  description: >-
+    A thickset, shiny, dark grey snake with white lips and belly, a beak-like snout and a very short, spiked tail.
+  color: '#e0d4c6'
+  belly: '#e6dace'
+  pose: hairpin
+  seed: 10
+  body: { slenderness: 26, tail: 0.045, neckRadius: 0.82 }
+  head: { shape: shovel, iris: '#3a302c', width: 0.94, eyeSize: 0.52, snoutTilt: -0.45, height: 1.04 }
+  scales: { rows: 23, gloss: 0.9, iridescence: 0.1 }
+  layers:
+    - { type: wash, color: '#433f40', across: [0, 0.68], fadeAcross: 0.03 }
+    - { type: wash, color: '#2e2a2b', across: [0, 0.3], fadeAcross: 0.4, opacity: 0.6 }
+    - { type: scaleMarks, color: '#787272', part: edge, size: 0.1, opacity: 0.4, across: [0, 0.66] }
+  headMarks:
+    - { type: cap, color: '#3b3738', y: [0, 0.87] }
+    - { type: cap, color: '#7a6c62', x: [0, 0.11], y: [0, 1], blur: 0.5, opacity: 0.7 }
+    - { type: lips, color: '#e0d4c6', x: [0.14, 0.95], y: [0.87, 1] }
+  images:
+    - { view: body, caption: 'Thickset and dark grey, with no neck and a very short, spiked tail. Keep clear.' }
+    - { view: head, caption: 'A hard beak juts over the white lips. A digging snout does not mean harmless.' }
+    - { view: scales, caption: 'White covers the belly and the lowest part of the flanks.' }

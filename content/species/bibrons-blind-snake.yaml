@@ -59,3 +59,23 @@ range:
      [27.1, -29.8], [27.4, -28.3], [25.6, -28.1], [23.8, -28.3], [23.7, -26.8], [24.7, -25.7], [26.6, -24.7],
      [27.6, -23.3]]
   - [[32.3, -18.0], [33.2, -18.0], [33.4, -19.2], [33.3, -20.3], [32.8, -20.9], [32.2, -20.7], [32.2, -19.3]]
+illustration:
+  build: blind
+  description: A stout, shiny, olive-brown snake, equally thick at both ends, with a blunt head and dot-like eyes.
+  color: '#6c5436'
+  belly: '#cdaa84'
+  pose: crescent
+  seed: 3
+  body: { slenderness: 22 }
+  head: { eyeSize: 0.9 }
+  scales: { rows: 32 }
+  layers:
+    - { type: wash, color: '#4a3a26', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#a58a60', part: base, size: 0.25, opacity: 0.35, head: false }
+    - { type: scaleMarks, color: '#3c2e20', part: edge, size: 0.12, opacity: 0.35 }
+  headMarks:
+    - { type: cap, color: '#b39468', x: [0, 0.45], y: [0, 1.5], blur: 1, opacity: 0.65 }
+  images:
+    - { view: body, caption: 'Stout and plain brown, with a tail so short that it looks cut off.' }
+    - { view: head, caption: 'The blunt snout juts over the mouth, and the eye is only a dark dot.' }
+    - { view: scales, caption: 'Small, equal scales, olive-brown above and fading to a paler belly.' }

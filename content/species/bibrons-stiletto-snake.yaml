@@ -63,3 +63,38 @@ range:
      [26.0, -31.5], [24.5, -31.5], [24.3, -29.5], [22.0, -29.6], [21.7, -28.0], [19.9, -27.1], [19.7, -25.5],
      [17.4, -25.1], [15.2, -23.9], [14.3, -22.3], [13.6, -20.0], [12.2, -18.3]]
   - [[14.9, -25.4], [15.8, -25.5], [16.7, -26.2], [16.6, -27.2], [15.6, -27.6], [14.9, -26.9]]
+illustration:
+  build: burrower
+  description: >-
+    A slim, glossy, purple-brown to black snake with no neck, tiny eyes and a short tail that ends in a spike.
+  color: '#3a2f2c'
+  belly: '#4c4240'
+  pose: spiral
+  seed: 15
+  body: { slenderness: 37, tail: 0.05, neckRadius: 0.87 }
+  head: { iris: '#3a302c', height: 0.95, eyeSize: 0.85, snoutTilt: -0.2 }
+  scales: { rows: 23, gloss: 0.95, iridescence: 0.15 }
+  layers:
+    - { type: wash, color: '#282223', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#6c605e', part: edge, size: 0.1, opacity: 0.4 }
+  headMarks:
+    - { type: sutures, color: '#70645f', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.35 }
+  forms:
+    pale:
+      description: A slim, glossy, grey-black snake with creamy white lips and lower flanks and a spiked tail.
+      color: '#dcd4c4'
+      belly: '#e0d8c8'
+      pose: loop
+      seed: 4
+      layers:
+        - { type: wash, color: '#302d30', across: [0, 0.66], fadeAcross: 0.03 }
+        - { type: scaleMarks, color: '#6a666a', part: edge, size: 0.1, opacity: 0.4, across: [0, 0.64] }
+      headMarks:
+        - { type: cap, color: '#302d30', y: [0, 0.88] }
+        - { type: lips, color: '#dcd4c4', y: [0.88, 1] }
+  images:
+    - { view: body, caption: 'Slim, dark and glossy, with no neck and a stubby, spiked tail. Never pick it up.' }
+    - { view: head, caption: 'A small, flattish head with a pinhead eye. The fangs stab out sideways.' }
+    - { view: body, form: pale, caption: 'Some are grey-black with creamy white reaching the lips and lower flanks.' }
+    - { view: headTop, caption: 'The head is no wider than the neck, and there is no safe way to hold it.' }
+    - { view: scales, caption: 'Small, smooth, close-fitting scales. The belly may be dark, as here, or white.' }

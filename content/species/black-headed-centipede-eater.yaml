@@ -56,3 +56,28 @@ range:
      [29.5, -32.3], [27.3, -34.0], [24.7, -34.4], [24.6, -33.2], [25.2, -32.3], [25.5, -30.0], [24.1, -28.6],
      [25.0, -27.0], [24.2, -25.6], [25.6, -23.7], [26.5, -21.8], [25.6, -20.2], [24.9, -18.7], [21.0, -18.5],
      [16.3, -18.5], [12.6, -18.0]]
+illustration:
+  build: slenderBurrower
+  description: A small, thin, reddish-tan snake with a black head and collar and a tapering tail.
+  color: '#ad8254'
+  belly: '#e6dcc4'
+  pose: meander
+  seed: 2
+  body: { slenderness: 44, tail: 0.2, tailTip: tapered, neckRadius: 0.82 }
+  head: { shape: small, iris: '#5a4632', height: 0.88, width: 0.95, eyeSize: 0.9 }
+  scales: { rows: 15, gloss: 0.65 }
+  layers:
+    - { type: wash, color: '#966840', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#7c5030', part: edge, size: 0.12, opacity: 0.3, across: [0, 0.85] }
+    - { type: stripe, color: '#6e482c', width: 0.04, opacity: 0.4 }
+  headMarks:
+    - { type: lips, color: '#ddd0b4', x: [0, 0.92], y: [0.84, 1] }
+    - { type: cap, color: '#26211f', x: [0, 1.1], y: [0, 0.88] }
+    - { type: collar, color: '#26211f', x: [0.95, 1.42], y: [0, 1.12] }
+    - { type: spot, color: '#cfb88c', at: [0.93, 0.74], size: 0.07, blur: 0.3 }
+    - { type: sutures, color: '#5c524a', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.3 }
+  images:
+    - { view: body, caption: 'A thin, plain tan body, with a head that looks dipped in black ink.' }
+    - { view: head, caption: 'The black cap joins a collar that reaches down the side of the neck.' }
+    - { view: scales, caption: 'Smooth tan scales, a hint of a line on the spine, and a whitish belly.' }
+    - { view: headTop, caption: 'From above, the black ends sharply just behind the head.' }

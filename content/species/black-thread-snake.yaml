@@ -46,3 +46,21 @@ sections:
 range:
   - [[17.9, -33.0], [19.3, -33.0], [20.3, -33.4], [21.3, -33.0], [23.7, -32.7], [26.0, -32.3], [26.8, -31.6],
      [28.3, -31.6], [29.1, -32.4], [27.3, -34.0], [25.7, -34.5], [22.2, -34.7], [20.0, -35.2], [18.1, -34.6]]
+illustration:
+  build: thread
+  description: A gleaming black, worm-like snake no thicker than a matchstick, blunt at both ends.
+  color: '#292625'
+  belly: '#3a3532'
+  pose: serpentine
+  seed: 25
+  body: { slenderness: 56, tail: 0.09, tailTip: blunt }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#7a746c', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#7c746c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'A gleaming black "worm" that is dry and moves in side-to-side curves.' }
+    - { view: head, caption: 'A blunt black head with a tiny mouth tucked underneath.' }
+    - { view: scales, caption: 'Overlapping scales with faint pale margins, where a worm would have rings.' }

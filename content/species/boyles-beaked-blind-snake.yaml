@@ -47,3 +47,23 @@ range:
   - [[16.2, -19.6], [17.3, -19.6], [18.5, -20.2], [20.4, -20.7], [22.8, -21.1], [23.0, -22.8], [23.4, -24.0],
      [22.8, -25.3], [21.6, -25.4], [20.7, -25.9], [19.2, -24.9], [18.1, -24.3], [16.6, -23.8], [16.1, -22.8],
      [16.1, -21.0]]
+illustration:
+  build: blind
+  description: A small, slim snake with pale-edged olive-brown scales, pale yellow sides and a sharp-edged snout.
+  color: '#d8c890'
+  belly: '#e4d8a8'
+  pose: wave
+  seed: 7
+  body: { slenderness: 35 }
+  head: { shape: beakedBlind, snoutTilt: -0.3, height: 0.94 }
+  scales: { rows: 26 }
+  layers:
+    - { type: wash, color: '#6a5836', across: [0, 0.55], fadeAcross: 0.1 }
+    - { type: scaleMarks, color: '#dccc98', part: edge, size: 0.17, opacity: 0.7 }
+  headMarks:
+    - { type: cap, color: '#ccb884', x: [0, 0.5], y: [0, 1.5], blur: 1, opacity: 0.8 }
+    - { type: cap, color: '#c8a868', x: [0, 0.18], y: [0, 1.5], blur: 1, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Small and slim, with an olive-brown back and pale yellow sides.' }
+    - { view: head, caption: 'The snout ends in a level cutting edge, and the eye is a speck under the skin.' }
+    - { view: scales, caption: 'Each brown scale has a light outline. The flanks and belly are plain yellow.' }

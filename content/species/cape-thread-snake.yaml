@@ -47,3 +47,21 @@ range:
   - [[29.2, -22.7], [31.5, -22.8], [32.1, -24.3], [33.0, -25.6], [33.1, -27.5], [32.4, -28.9], [30.8, -31.0],
      [29.3, -32.5], [27.4, -33.8], [26.5, -33.4], [25.3, -31.8], [24.9, -30.5], [24.8, -28.4], [25.4, -27.2],
      [26.8, -26.2], [27.3, -24.3], [28.2, -23.3]]
+illustration:
+  build: thread
+  description: A tiny, shiny black snake like a short bootlace, blunt at both ends.
+  color: '#312d2c'
+  belly: '#48423e'
+  pose: wave
+  seed: 21
+  body: { slenderness: 62, tail: 0.09, tailTip: blunt }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#8a8a8c', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#7c746c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Like a short, shiny black bootlace, with head and tail much alike.' }
+    - { view: head, caption: 'The head is blunt, and the eye is all but lost under its shield.' }
+    - { view: scales, caption: 'Identical black scales, with a faint silvery cast, encircle the body.' }

@@ -56,3 +56,20 @@ range:
      [30.5, -31.1], [29.4, -30.8], [29.4, -29.2], [30.3, -27.8], [30.2, -25.6], [29.0, -25.6], [28.3, -27.1],
      [27.2, -27.1], [27.1, -25.2], [26.5, -23.3], [27.2, -21.2], [25.6, -19.7], [24.0, -19.7], [22.6, -21.0],
      [21.6, -20.3], [21.0, -18.7], [17.0, -18.0], [13.2, -18.0], [11.8, -17.5]]
+illustration:
+  build: burrower
+  description: A stocky, blackish snake with an oily purple shine, a rounded head and a short, blunt tail.
+  color: '#312731'
+  belly: '#393134'
+  pose: hairpin
+  seed: 6
+  body: { slenderness: 23, tail: 0.055, tailTip: blunt, neckRadius: 0.8 }
+  head: { iris: '#4a3c38', height: 1.12, width: 1.03, eyeSize: 0.9 }
+  scales: { rows: 21, gloss: 1, iridescence: 0.95 }
+  layers:
+    - { type: wash, color: '#281f2b', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#6a5c78', part: edge, size: 0.12, opacity: 0.4 }
+  images:
+    - { view: body, caption: 'Stocky, with a purple shine and a blunt tail. Easily confused with a stiletto snake.' }
+    - { view: head, caption: 'A deep, rounded head with a tiny eye and no neck.' }
+    - { view: scales, caption: 'Blackish above and below, with an oily purple shine on fresh skin.' }

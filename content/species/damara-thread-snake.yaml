@@ -46,3 +46,21 @@ sections:
 range:
   - [[11.5, -16.8], [14.0, -16.9], [16.3, -17.5], [18.3, -18.7], [18.4, -20.2], [17.3, -20.9], [16.4, -21.4],
      [16.3, -23.3], [15.2, -23.4], [14.5, -22.5], [13.6, -21.1], [12.6, -19.2], [11.6, -17.9]]
+illustration:
+  build: thread
+  description: A very thin snake, grey-brown above and paler below, with a faint mesh of light scale edges.
+  color: '#7d6e5e'
+  belly: '#cdbfa8'
+  pose: meander
+  seed: 31
+  body: { slenderness: 76, tail: 0.065 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#605448', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#c8bca6', part: edge, size: 0.16, opacity: 0.6 }
+  headMarks:
+    - { type: spot, color: '#b0a28c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'As thin as twine, and grey-brown instead of black.' }
+    - { view: head, caption: 'A blunt head, darker above than below, with a dot for an eye.' }
+    - { view: scales, caption: 'Pale margins draw a faint mesh over the back. The underside is lighter.' }

@@ -58,3 +58,23 @@ range:
      [26.2, -19.3], [27.3, -17.4]]
   - [[14.6, -21.6], [15.4, -21.6], [15.5, -22.1], [15.3, -22.5], [14.6, -22.4]]
   - [[18.6, -21.6], [19.4, -21.6], [19.5, -22.8], [18.7, -22.9], [18.1, -22.3]]
+illustration:
+  build: blind
+  description: A slender, worm-like, pinkish-grey snake with pale-edged scales and a yellowish, beaked snout.
+  color: '#7c6866'
+  belly: '#d8b8ac'
+  pose: meander
+  seed: 9
+  body: { slenderness: 33 }
+  head: { shape: beakedBlind }
+  scales: { rows: 28 }
+  layers:
+    - { type: wash, color: '#62565a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#d2b4a6', part: edge, size: 0.22, opacity: 0.75 }
+  headMarks:
+    - { type: cap, color: '#c9a490', x: [0, 0.6], y: [0, 1.5], blur: 1, opacity: 0.85 }
+    - { type: cap, color: '#d2b478', x: [0, 0.2], y: [0, 1.5], blur: 1, opacity: 0.85 }
+  images:
+    - { view: body, caption: 'Pinkish grey and finely chequered, like a large, dry earthworm.' }
+    - { view: head, caption: 'A yellowish, horny beak tips the snout, and the eye is a dark point.' }
+    - { view: scales, caption: 'Light borders chequer the slate scales of the back. The belly is plain pink.' }

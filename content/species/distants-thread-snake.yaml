@@ -46,3 +46,21 @@ range:
   - [[29.2, -22.2], [31.3, -22.2], [31.9, -23.3], [32.4, -24.5], [32.3, -27.7], [31.9, -28.9], [31.0, -29.9],
      [30.6, -29.4], [31.1, -28.2], [31.1, -26.4], [30.6, -25.6], [30.3, -24.6], [29.4, -24.8], [28.8, -25.9],
      [27.2, -25.9], [27.2, -24.2], [28.1, -23.2]]
+illustration:
+  build: thread
+  description: A string-thin, glossy, grey-black snake with pale-edged scales and a blunt head.
+  color: '#414246'
+  belly: '#58585a'
+  pose: serpentine
+  seed: 22
+  body: { slenderness: 68, tail: 0.075 }
+  head: { eyeSize: 0.9, width: 1.06 }
+  layers:
+    - { type: wash, color: '#2e2f33', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#9c9c9a', part: edge, size: 0.13, opacity: 0.65 }
+  headMarks:
+    - { type: spot, color: '#8a8a8a', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'String-thin and grey-black. By eye it cannot be told from its close relatives.' }
+    - { view: head, caption: 'A blunt, grey-black head with no neck behind it.' }
+    - { view: scales, caption: 'The grey-black scales sometimes have paler edges, as here.' }

@@ -56,3 +56,22 @@ sections:
 range:
   - [[23.0, -17.3], [23.8, -17.1], [24.8, -17.1], [25.4, -17.5], [25.4, -18.0], [24.8, -18.3], [24.1, -18.4],
      [23.5, -18.5], [23.1, -18.2], [22.9, -17.8]]
+illustration:
+  build: burrower
+  description: A polished, evenly black snake with a rounded snout, minute eyes and a stubby, sharp-tipped tail.
+  color: '#2c282a'
+  belly: '#363133'
+  pose: loop
+  seed: 2
+  body: { slenderness: 32, tail: 0.055, neckRadius: 0.88 }
+  head: { iris: '#3a302c', height: 1.02, eyeSize: 0.8 }
+  scales: { rows: 19, gloss: 1, iridescence: 0.15 }
+  layers:
+    - { type: wash, color: '#221f21', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#625c60', part: edge, size: 0.1, opacity: 0.4 }
+  headMarks:
+    - { type: sutures, color: '#6a6466', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.35 }
+  images:
+    - { view: body, caption: 'An evenly black cylinder with a spike on its stubby tail. Do not touch it.' }
+    - { view: head, caption: 'The snout is rounded, the eye is minute, and the head never narrows to a neck.' }
+    - { view: scales, caption: 'Polished and unmarked, and as dark below as above.' }

@@ -49,3 +49,32 @@ range:
      [27.4, -22.0], [26.6, -21.2], [26.3, -20.4], [22.7, -20.4], [21.4, -20.0], [20.0, -21.2], [18.4, -22.9],
      [17.1, -22.9], [16.1, -21.2], [15.9, -19.7], [14.6, -18.9]]
   - [[25.7, -23.1], [26.8, -23.1], [27.0, -24.1], [26.3, -25.0], [25.2, -24.9], [25.1, -23.8]]
+illustration:
+  build: slenderBurrower
+  description: >-
+    An extremely long, thin, yellowish snake with two rows of dark blotches and a flat, sharply pointed snout.
+  color: '#d4bc74'
+  belly: '#eae2c6'
+  pose: figureEight
+  seed: 16
+  body: { slenderness: 72, tail: 0.055, tailTip: blunt, neckRadius: 0.9 }
+  head: { shape: quill, iris: '#4a3c38', size: 1.15, height: 0.92, width: 0.95 }
+  scales: { iridescence: 0.15 }
+  layers:
+    - { type: wash, color: '#b0906c', across: [0, 0.35], fadeAcross: 0.3, opacity: 0.7 }
+    - { type: wash, color: '#e8deb8', across: [0.72, 1], fadeAcross: 0.1 }
+    - type: blotches
+      color: '#402c36'
+      count: 54
+      at: 0.24
+      width: 0.42
+      length: 0.52
+      irregularity: 0.7
+      stagger: 0.25
+    - { type: speckles, color: '#5a4048', density: 0.05, across: [0, 0.6], head: false }
+  headMarks:
+    - { type: cap, color: '#5c4248', x: [0.1, 1], y: [0, 0.62], blur: 0.5, opacity: 0.9 }
+  images:
+    - { view: body, caption: 'Remarkably long and thin, with a double row of dark blotches.' }
+    - { view: head, caption: 'A flat, sharp snout overhangs the pale lips and mouth.' }
+    - { view: scales, caption: 'Some blotches join across the back. The lower flanks and belly are pale.' }

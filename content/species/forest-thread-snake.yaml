@@ -45,3 +45,21 @@ sections:
 range:
   - [[32.2, -27.0], [33.1, -27.0], [32.8, -28.4], [31.7, -29.7], [30.7, -31.1], [29.6, -32.1], [29.0, -31.7],
      [29.3, -31.0], [30.1, -30.2], [30.2, -29.2], [30.8, -28.6], [31.9, -28.2]]
+illustration:
+  build: thread
+  description: An extremely small, short, glossy black snake with a rounded head.
+  color: '#2d2724'
+  belly: '#3c3430'
+  pose: hairpin
+  seed: 27
+  body: { slenderness: 54, tail: 0.09 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#62584f', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#7c746c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Plain, shining black, and shorter than many earthworms.' }
+    - { view: head, caption: 'A rounded head with a mere rudiment of an eye.' }
+    - { view: scales, caption: 'An even, glossy black covers both the back and the belly.' }

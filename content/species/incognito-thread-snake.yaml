@@ -47,3 +47,21 @@ range:
      [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.2], [31.6, -29.1], [30.1, -28.3], [28.3, -26.4],
      [27.7, -25.2], [27.7, -23.2], [28.7, -22.2], [31.5, -21.9], [32.2, -20.8], [32.1, -18.2], [31.5, -16.6],
      [29.7, -16.4], [28.4, -17.3], [27.8, -18.8], [26.7, -19.9], [25.7, -19.3]]
+illustration:
+  build: thread
+  description: A tiny, polished, charcoal-black snake with a rounded head and a spine-tipped tail.
+  color: '#2c2c2f'
+  belly: '#38383b'
+  pose: loop
+  seed: 23
+  body: { slenderness: 62, tail: 0.095 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#606268', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#707074', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Polished black and as thin as spaghetti, with a small point on the tail.' }
+    - { view: head, caption: 'The rounded head is scarcely wider than the body.' }
+    - { view: scales, caption: 'Glassy scales, the same charcoal black above and below.' }

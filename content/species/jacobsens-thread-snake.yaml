@@ -45,3 +45,21 @@ sections:
 range:
   - [[29.6, -24.0], [30.3, -24.0], [30.9, -24.7], [31.3, -25.4], [31.2, -25.9], [30.3, -26.4], [28.8, -26.4],
      [28.2, -25.8], [28.3, -25.2], [29.1, -24.7]]
+illustration:
+  build: thread
+  description: A minute, wire-thin, blackish-brown snake with a high polish and rounded ends.
+  color: '#3b302a'
+  belly: '#4a3e36'
+  pose: meander
+  seed: 33
+  body: { slenderness: 60, tail: 0.07, tailTip: blunt }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#29221f', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#70625a', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#80705f', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Wire-thin, blackish brown and unmarked, with both ends rounded.' }
+    - { view: head, caption: 'Only a trace of an eye shows through the polished head shields.' }
+    - { view: scales, caption: 'Highly polished scales, with no markings on the back or belly.' }

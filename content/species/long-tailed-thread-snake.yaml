@@ -47,3 +47,21 @@ range:
   - [[25.7, -17.9], [27.0, -17.3], [28.6, -15.4], [33.0, -15.1], [35.5, -16.8], [36.8, -18.7], [35.3, -20.2],
      [35.6, -22.2], [34.5, -23.3], [33.7, -24.5], [32.4, -25.4], [32.2, -26.5], [31.4, -28.3], [30.3, -28.3],
      [29.9, -27.0], [29.1, -25.9], [27.8, -24.7], [27.6, -22.0], [26.7, -20.7], [26.1, -19.2]]
+illustration:
+  build: thread
+  description: An extremely slender, glossy, lilac-pink snake with black eye dots and a tapering tail.
+  color: '#b8928c'
+  belly: '#e0b4a6'
+  pose: serpentine
+  seed: 29
+  body: { slenderness: 78, tail: 0.13, tailTip: tapered }
+  head: { eyeSize: 1.1, width: 0.92, height: 0.92 }
+  layers:
+    - { type: wash, color: '#9c7480', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#e2c0b8', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: cap, color: '#d8a498', x: [0, 0.2], y: [0, 1.5], blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Pink like a thin earthworm, with a longer, finer tail than other thread snakes.' }
+    - { view: head, caption: 'The eye stands out as a black dot on the narrow pink head.' }
+    - { view: scales, caption: 'Dry, glossy scales, lilac-pink above and flesh pink below.' }

@@ -44,3 +44,25 @@ sections:
 range:
   - [[35.1, -22.9], [35.8, -22.9], [36.0, -23.6], [35.9, -24.3], [35.4, -24.9], [34.8, -25.1], [34.4, -24.7],
      [34.5, -24.1], [34.7, -23.5]]
+illustration:
+  build: slenderBurrower
+  description: A very small, light reddish-brown snake with a black head and a broad black collar.
+  color: '#aa7a5c'
+  belly: '#e6d8c4'
+  pose: hairpin
+  seed: 8
+  body: { slenderness: 36, tail: 0.18, tailTip: tapered, neckRadius: 0.82 }
+  head: { shape: small, iris: '#5a4632', height: 0.88, width: 0.95, eyeSize: 0.9 }
+  scales: { rows: 15, gloss: 0.65 }
+  layers:
+    - { type: wash, color: '#946044', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#80492f', part: edge, size: 0.12, opacity: 0.3, across: [0, 0.85] }
+  headMarks:
+    - { type: lips, color: '#ddd0b4', x: [0, 0.92], y: [0.84, 1] }
+    - { type: cap, color: '#26211f', x: [0, 1.1], y: [0, 0.88] }
+    - { type: collar, color: '#26211f', x: [0.9, 2.1], y: [0, 1.12] }
+    - { type: sutures, color: '#5c524a', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.3 }
+  images:
+    - { view: body, caption: 'Short and reddish brown, with black reaching well down the neck.' }
+    - { view: head, caption: 'The black of the head runs unbroken into a broad collar.' }
+    - { view: scales, caption: 'Plain, light reddish-brown scales above a pale belly.' }

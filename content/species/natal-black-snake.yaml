@@ -59,3 +59,22 @@ range:
   - [[31.5, -26.9], [33.3, -26.8], [32.9, -28.5], [31.7, -29.8], [30.7, -31.2], [29.4, -32.4], [28.1, -33.5],
      [27.1, -33.4], [25.5, -33.0], [25.5, -32.0], [27.3, -31.9], [28.2, -31.2], [29.0, -30.4], [29.5, -29.3],
      [30.1, -28.4], [30.8, -27.7]]
+illustration:
+  build: stout
+  description: A thick, heavy, jet-black snake with a blunt head, small eyes and a short tail.
+  color: '#2b2b2d'
+  belly: '#48494b'
+  pose: spiral
+  seed: 4
+  body: { slenderness: 25, tail: 0.1, neckRadius: 0.8 }
+  head: { shape: small, iris: '#3e3632', width: 1.05, height: 0.98, eyeSize: 0.68 }
+  scales: { rows: 25, gloss: 0.72 }
+  layers:
+    - { type: wash, color: '#1e1e1f', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#5a5c60', part: edge, size: 0.1, opacity: 0.4 }
+  headMarks:
+    - { type: sutures, color: '#64666a', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.35 }
+  images:
+    - { view: body, caption: 'Thick-bodied and jet black, with a short tail. Stand back from any plain black snake.' }
+    - { view: head, caption: 'A blunt, heavy head with a small eye, barely set off from the body.' }
+    - { view: scales, caption: 'Smooth, pitch-black scales with no violet shine, over a dark grey belly.' }

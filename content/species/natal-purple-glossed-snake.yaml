@@ -49,3 +49,22 @@ range:
   - [[28.7, -23.1], [30.2, -22.9], [31.0, -23.8], [31.3, -25.1], [32.0, -26.2], [32.1, -27.5], [32.8, -28.3],
      [31.6, -29.8], [30.7, -31.1], [29.2, -32.6], [28.5, -32.3], [28.7, -31.5], [29.9, -30.5], [30.2, -29.3],
      [30.6, -27.8], [30.0, -26.5], [29.2, -25.5], [28.2, -24.8], [28.1, -23.8]]
+illustration:
+  build: burrower
+  description: A plain, dark brown snake with a violet sheen, a small, blunt head and a short tail.
+  color: '#3c302e'
+  belly: '#605552'
+  pose: loop
+  seed: 3
+  body: { slenderness: 34, tail: 0.1, tailTip: blunt, neckRadius: 0.8 }
+  head: { iris: '#4a3c38', height: 1.08, eyeSize: 1.05 }
+  scales: { rows: 17, gloss: 0.95, iridescence: 0.8 }
+  layers:
+    - { type: wash, color: '#2c2327', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#6c5e68', part: edge, size: 0.12, opacity: 0.4 }
+  headMarks:
+    - { type: lips, color: '#6a5658', opacity: 0.5, blur: 1 }
+  images:
+    - { view: body, caption: 'Plain and dark with a violet bloom. Two dangerous snakes look just like it.' }
+    - { view: head, caption: 'A small, blunt head with a very small eye.' }
+    - { view: scales, caption: 'Violet plays over the smooth scales, and the belly is a little paler.' }

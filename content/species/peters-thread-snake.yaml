@@ -55,3 +55,33 @@ range:
      [35.4, -20.2], [36.0, -22.2], [35.9, -24.6], [33.4, -25.8], [33.0, -28.3], [31.4, -30.1], [29.4, -31.4],
      [26.8, -31.4], [24.8, -30.5], [24.1, -28.3], [21.2, -27.9], [19.2, -25.8], [18.0, -24.8], [16.3, -24.0],
      [15.9, -22.0], [15.1, -21.1], [15.1, -19.2]]
+illustration:
+  build: thread
+  description: A very thin, shiny black snake like a strand of liquorice, with a blunt head and a spine-tipped tail.
+  color: '#302826'
+  belly: '#443a35'
+  pose: loop
+  seed: 26
+  body: { slenderness: 64, tail: 0.08 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#786a60', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#7c746c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  forms:
+    dry:
+      description: A very thin, silver-grey snake with a blunt head and a short tail.
+      color: '#7c7e82'
+      belly: '#a4a4a2'
+      pose: wave
+      seed: 41
+      layers:
+        - { type: wash, color: '#606368', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+        - { type: scaleMarks, color: '#c0c3c6', part: edge, size: 0.15, opacity: 0.6 }
+      headMarks: []
+  images:
+    - { view: body, caption: 'Thin, black and shiny, like a strand of liquorice. Head and tail look alike.' }
+    - { view: head, caption: 'There is no neck, and the eye is buried under the head shields.' }
+    - { view: scales, caption: 'The belly scales are no larger than those on the back.' }
+    - { view: body, form: dry, caption: 'A snake whose skin has dried out turns silver-grey.' }

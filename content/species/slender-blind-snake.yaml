@@ -45,3 +45,22 @@ sections:
 range:
   - [[33.1, -16.5], [34.3, -16.4], [34.9, -17.2], [34.4, -17.9], [33.8, -18.5], [33.2, -19.2], [32.4, -19.2],
      [32.1, -18.4], [32.2, -17.6], [32.7, -17.0]]
+illustration:
+  build: blind
+  description: A long, very thin, glossy snake, dark brown above and pale below, with a rounded head.
+  color: '#54463e'
+  belly: '#d6c6b0'
+  pose: serpentine
+  seed: 4
+  body: { slenderness: 52, tail: 0.018 }
+  head: { eyeSize: 0.45 }
+  scales: { rows: 24 }
+  layers:
+    - { type: wash, color: '#362e2c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: scaleMarks, color: '#948270', part: base, size: 0.22, opacity: 0.4, head: false }
+  headMarks:
+    - { type: cap, color: '#9a8672', x: [0, 0.4], y: [0, 1.5], blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'Very thin for a blind snake, and the same width from end to end.' }
+    - { view: head, caption: 'The snout is prominent but smoothly rounded, and the eye barely shows.' }
+    - { view: scales, caption: 'A glossy, dark brown back gives way to a pale underside.' }

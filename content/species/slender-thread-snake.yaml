@@ -46,3 +46,21 @@ range:
   - [[18.6, -31.6], [20.8, -31.5], [21.4, -32.2], [21.4, -33.3], [20.9, -34.4], [19.7, -34.4], [19.1, -33.4],
      [18.6, -32.7]]
   - [[16.6, -26.6], [17.0, -26.4], [17.4, -26.6], [17.5, -27.2], [17.0, -27.5], [16.5, -27.2]]
+illustration:
+  build: thread
+  description: An exceptionally thin, shiny, brown-black snake like a length of wire.
+  color: '#43342c'
+  belly: '#54443a'
+  pose: doubleLoop
+  seed: 30
+  body: { slenderness: 90, tail: 0.07 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#2e2420', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#766252', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#86725f', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'So thin for its length that it looks like a piece of dark wire.' }
+    - { view: head, caption: 'The snout is rounded, and the head runs straight into the body.' }
+    - { view: scales, caption: 'Close-fitting scales of an unbroken brown-black.' }

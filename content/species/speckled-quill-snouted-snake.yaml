@@ -47,3 +47,24 @@ range:
   - [[28.6, -22.2], [29.4, -21.9], [30.4, -22.1], [31.0, -22.7], [30.8, -23.3], [29.7, -23.4], [28.7, -23.3]]
   - [[32.2, -25.1], [33.1, -25.1], [33.3, -26.2], [33.2, -27.4], [32.7, -28.6], [32.0, -29.0], [31.7, -28.5],
      [31.8, -27.2], [31.7, -25.8]]
+illustration:
+  build: slenderBurrower
+  description: A small, slim, polished snake chequered in black and yellow, with a tapering snout and a rounded tail.
+  color: '#dcc462'
+  belly: '#e8e2ca'
+  pose: meander
+  seed: 25
+  body: { slenderness: 42, tail: 0.085, tailTip: blunt, neckRadius: 0.9 }
+  head: { shape: quill, iris: '#4a3c38', width: 1.1, height: 1.12, size: 0.97 }
+  scales: { iridescence: 0.1 }
+  layers:
+    - { type: scaleMarks, color: '#28232a', part: base, size: 0.5, opacity: 1, across: [0, 0.78], head: false }
+    - { type: speckles, color: '#28232a', density: 0.3, across: [0, 0.6], head: false }
+    - { type: mottle, color: '#40363a', density: 0.28, size: 0.35, across: [1.04, 1.3], head: false }
+  headMarks:
+    - { type: cap, color: '#2c262c', x: [0, 1.1], y: [0, 0.72], blur: 0.3 }
+    - { type: sutures, color: '#c8b25c', x: [0.1, 0.9], y: [0, 0.75], size: 0.15, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Black and yellow speckling covers a slim body with a short, rounded tail.' }
+    - { view: head, caption: 'The small head tapers to a point, and the eye is tiny.' }
+    - { view: scales, caption: 'Black and yellow share the scales of the back. The whitish belly is blotched.' }

@@ -48,3 +48,24 @@ range:
      [30.7, -24.1], [31.3, -24.2], [31.7, -25.6], [31.8, -27.2], [31.2, -28.5], [30.2, -29.5], [29.4, -29.2],
      [28.8, -28.5], [27.5, -28.6], [27.2, -29.9], [26.6, -30.9], [25.3, -30.9], [24.7, -30.0]]
   - [[28.6, -23.4], [29.2, -23.1], [29.9, -23.3], [30.0, -24.0], [29.5, -24.5], [28.7, -24.5], [28.5, -24.0]]
+illustration:
+  build: slenderBurrower
+  description: A tiny, very thin, black snake with one yellow stripe from snout to tail and pale lips and lower sides.
+  color: '#e4dcae'
+  belly: '#e8e0b8'
+  pose: serpentine
+  seed: 18
+  body: { slenderness: 58, tail: 0.11, tailTip: tapered, neckRadius: 0.88 }
+  head: { shape: small, iris: '#4a3c38', height: 0.9, width: 0.92, eyeSize: 0.8 }
+  scales: { rows: 15, gloss: 0.75 }
+  layers:
+    - { type: wash, color: '#26211f', across: [0, 0.74], fadeAcross: 0.02 }
+    - { type: scaleMarks, color: '#5c5650', part: edge, size: 0.1, opacity: 0.35, across: [0, 0.7] }
+    - { type: stripe, color: '#e4c840', width: 0.2, irregularity: 0.05 }
+  headMarks:
+    - { type: line, color: '#e4c840', points: [[0, 0], [1.4, 0]], width: 0.11 }
+    - { type: lips, color: '#e4dcae' }
+  images:
+    - { view: body, caption: 'One clean yellow line runs down a thin black body, from snout to tail.' }
+    - { view: head, caption: 'The stripe starts on the snout, and the lips are yellowish white.' }
+    - { view: scales, caption: 'No spots or bars: only the stripe, black sides and a pale belly.' }

@@ -45,3 +45,26 @@ sections:
 range:
   - [[31.7, -25.6], [32.2, -25.5], [32.4, -26.0], [32.4, -26.8], [32.3, -27.5], [31.9, -27.7], [31.6, -27.3],
      [31.5, -26.7], [31.5, -26.0]]
+illustration:
+  build: thread
+  description: A very small, thread-like black snake with small white patches on its head.
+  color: '#2b2828'
+  belly: '#3e3a38'
+  pose: loop
+  seed: 28
+  body: { slenderness: 56, tail: 0.075 }
+  head: { eyeSize: 0.9 }
+  layers:
+    - { type: wash, color: '#201d1d', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#68645f', part: edge, size: 0.13, opacity: 0.5 }
+  headMarks:
+    - { type: spot, color: '#7c746c', at: [0.35, 0.62], size: 0.12, blur: 1, opacity: 0.6 }
+    - type: polygon
+      color: '#ddd6c6'
+      points: [[0.1, 0.8], [0.24, 0.76], [0.42, 0.9], [0.62, 0.78], [0.8, 0.95], [0.7, 1.25], [0.15, 1.25]]
+      blur: 0.3
+    - { type: spot, color: '#ddd6c6', at: [0.7, 0.42], size: 0.11, blur: 0.3 }
+  images:
+    - { view: body, caption: 'A black thread, relieved only by small white patches at the head.' }
+    - { view: head, caption: 'White patches on the head set it apart from other black thread snakes.' }
+    - { view: scales, caption: 'Behind the head it is plain black, with equal scales all round.' }

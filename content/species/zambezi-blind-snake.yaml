@@ -50,3 +50,42 @@ range:
      [35.5, -21.8], [34.3, -22.4], [32.6, -23.0], [32.3, -24.4], [31.5, -25.0], [30.2, -24.8], [27.6, -24.5],
      [26.3, -25.4], [25.2, -25.3], [25.2, -23.7], [25.9, -22.8], [24.7, -22.3], [24.8, -21.1], [25.6, -20.0],
      [24.9, -18.7]]
+illustration:
+  build: blind
+  description: A very thick, glossy, blue-grey snake with irregular black blotches and a hard-edged snout.
+  color: '#9ba5ab'
+  belly: '#d9d6c8'
+  pose: meander
+  seed: 5
+  body: { slenderness: 21 }
+  head: { shape: beakedBlind, snoutTilt: -0.35 }
+  scales: { rows: 34 }
+  layers:
+    - { type: wash, color: '#7f8c98', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: mottle, color: '#23242a', density: 0.42, size: 0.6, across: [0, 0.72], fadeAcross: 0.12, head: false }
+    - { type: speckles, color: '#2c2d33', density: 0.05, across: [0, 0.75], head: false }
+  headMarks:
+    - { type: cap, color: '#c4b494', x: [0, 0.25], y: [0, 1.5], blur: 1, opacity: 0.7 }
+  forms:
+    lined:
+      description: A very thick, glossy, rusty brown snake with many fine dark lines along its back.
+      color: '#9c7c58'
+      belly: '#dcc8a0'
+      pose: hairpin
+      seed: 8
+      layers:
+        - { type: wash, color: '#7a5c40', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: stripe, color: '#30241e', width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.11, width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.22, width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.33, width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.44, width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.55, width: 0.055, opacity: 0.75 }
+        - { type: stripe, color: '#30241e', at: 0.66, width: 0.055, opacity: 0.75 }
+  images:
+    - { view: body, caption: 'Blotched form: thick and blunt-ended, with black patches on fresh blue-grey skin.' }
+    - { view: head, caption: 'A horny edge crosses the snout, and the eye lies under a scale.' }
+    - { view: scales, caption: 'The blotches stop short of the pale belly, which has no broad plates.' }
+    - view: body
+      form: lined
+      caption: 'Lined form: many fine dark lines, here on skin that has stained rusty brown.'
