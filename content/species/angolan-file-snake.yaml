@@ -46,3 +46,23 @@ sections:
 range:
   - [[12.7, -16.8], [13.9, -16.9], [15.0, -18.4], [16.2, -19.6], [17.6, -20.5], [17.8, -22.2], [17.1, -23.0],
      [15.0, -22.9], [14.9, -21.4], [13.9, -20.0], [13.1, -18.8]]
+illustration:
+  build: file
+  pose: serpentine
+  description: A slender, red-brown snake with a ridged back, a wide, flat head and pale skin between its rough scales.
+  color: '#62402f'
+  belly: '#e4d8bc'
+  body: { slenderness: 38, neckRadius: 0.6, tail: 0.15 }
+  head: { iris: '#261e1a', size: 1.12, width: 1.18, height: 0.9 }
+  scales: { rows: 19, gap: 0.66, skin: '#c4ac98' }
+  layers:
+    - { type: wash, color: '#4e3226', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#dccaa8', part: tip, size: 0.3, density: 0.25, across: [0.15, 1], head: false }
+    - { type: stripe, color: '#38241c', at: 0, width: 0.2, irregularity: 0 }
+    - { type: wash, color: '#e4d8bc', across: [0.92, 1.3], fadeAcross: 0.06 }
+  headMarks:
+    - { type: lips, color: '#c4ac90', blur: 0.2, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Red-brown and speckled, with a ridged back that lacks a bold white stripe.' }
+    - { view: head, caption: 'A very flat, wide head on a thin neck.' }
+    - { view: scales, caption: 'Pale skin and flecks show among the keeled scales, above a cream belly.' }

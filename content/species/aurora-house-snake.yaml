@@ -50,3 +50,38 @@ range:
      [25.8, -34.5], [22.0, -34.7], [20.0, -35.3], [18.0, -34.7], [17.9, -33.1], [19.2, -33.0], [20.3, -33.8],
      [22.0, -33.6], [22.4, -32.6], [23.3, -32.7], [24.0, -33.4], [25.3, -32.6], [26.6, -31.9], [25.6, -30.8],
      [23.9, -29.9], [23.8, -27.9], [25.7, -26.6], [26.9, -25.0], [28.8, -23.5]]
+illustration:
+  build: moderate
+  pose: loop
+  seed: 2
+  description: A stocky, glossy olive-green snake with a thin orange stripe down its spine.
+  color: '#807c38'
+  belly: '#eae4c4'
+  body: { slenderness: 27, neckRadius: 0.76, tail: 0.16 }
+  head: { shape: colubrid, size: 0.95, eyeSize: 0.85, iris: '#6a5c2c' }
+  scales: { rows: 23, gloss: 0.8 }
+  layers:
+    - { type: wash, color: '#6a682e', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#3c4420', part: edge, size: 0.18, opacity: 0.5, head: false }
+    - { type: wash, color: '#c8bc58', across: [0.8, 1], fadeAcross: 0.2, opacity: 0.85 }
+    - { type: stripe, color: '#e8922a', at: 0, width: 0.11, irregularity: 0 }
+  headMarks:
+    - { type: lips, color: '#c4ba62', blur: 0.2, opacity: 0.8 }
+    - { type: line, color: '#e8922a', points: [[0.82, 0], [1.2, 0]], width: 0.05 }
+  forms:
+    young:
+      pose: wave
+      description: A small, dark snake with a yellow dot on each scale and an orange stripe down its spine.
+      color: '#2e301c'
+      head: { size: 1.1, eyeSize: 1 }
+      layers:
+        - { type: scaleMarks, color: '#c8c458', part: center, size: 0.5, head: false }
+        - { type: stripe, color: '#ec9428', at: 0, width: 0.11, irregularity: 0 }
+      headMarks:
+        - { type: cap, color: '#98983e', y: [0, 1] }
+        - { type: cap, color: '#22221a', density: 0.35 }
+  images:
+    - { view: body, caption: 'A single orange line runs down the spine of a glossy, olive-green body.' }
+    - { view: head, caption: 'A short, olive head with yellowish lips and no pale lines through the eye.' }
+    - { view: body, form: young, caption: 'Hatchlings sparkle with yellow and black, and already have the orange stripe.' }
+    - { view: scales, caption: 'The orange stripe is about one scale wide. Yellow flanks meet a whitish belly.' }

@@ -51,3 +51,20 @@ range:
      [25.6, -20.8], [23.4, -19.2]]
   - [[18.1, -22.0], [19.3, -22.0], [19.3, -22.9], [18.2, -22.9]]
   - [[21.6, -22.1], [22.4, -22.1], [22.4, -23.2], [21.6, -23.2]]
+illustration:
+  build: file
+  pose: figureEight
+  description: A purplish-black snake with a ridged back, a thin tail and pinkish skin between its rough scales.
+  color: '#2a2529'
+  belly: '#57504a'
+  body: { slenderness: 35, tail: 0.21, neckRadius: 0.64 }
+  head: { iris: '#1e1a18', width: 1.05 }
+  scales: { gap: 0.66, skin: '#8a7076', gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#201d20', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#48404a', part: keel, size: 0.25, opacity: 0.6, head: false }
+    - { type: stripe, color: '#746c72', at: 0, width: 0.13, opacity: 0.9, irregularity: 0 }
+  images:
+    - { view: body, caption: 'Blackish and ridged along the spine, with a thin tail and no white stripe.' }
+    - { view: head, caption: 'A flat, dark head with a broad snout and a small eye.' }
+    - { view: scales, caption: 'Pinkish skin shows between the keeled scales. This one has a dark belly.' }

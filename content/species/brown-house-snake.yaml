@@ -62,3 +62,33 @@ range:
      [32.9, -28.6], [31.6, -29.9], [30.4, -31.5], [28.2, -33.4], [25.8, -34.5], [22.0, -34.7], [20.0, -35.3],
      [18.0, -34.7], [17.4, -33.0], [17.7, -31.8], [17.3, -29.6], [16.2, -27.6], [15.4, -25.0], [14.8, -22.5],
      [13.3, -19.9]]
+illustration:
+  build: moderate
+  pose: loop
+  description: A smooth, reddish-brown snake with two cream lines on each side of its head.
+  color: '#88623e'
+  belly: '#eee4d6'
+  body: { slenderness: 31, neckRadius: 0.66, tail: 0.14 }
+  head: { shape: house, size: 1.06, iris: '#9a6c3c' }
+  scales: { rows: 29, gloss: 0.65, iridescence: 0.15 }
+  layers:
+    - { type: wash, color: '#6a4a2c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: wash, color: '#eee4d6', across: [0.9, 1.3], fadeAcross: 0.15 }
+  headMarks:
+    - { type: line, color: '#f0e2c0', points: [[0.07, 0], [0.2, 0.3], [0.36, 0.36], [0.55, 0.46], [1, 0.52], [2.2, 0.55]], width: 0.038 }
+    - { type: line, color: '#f0e2c0', points: [[0.42, 0.74], [0.65, 0.86], [0.92, 1.02]], width: 0.036 }
+  forms:
+    young:
+      pose: wave
+      description: A small, tan snake with cream head lines and faint brown blotches on its forebody.
+      color: '#9c7c56'
+      head: { size: 1.18, eyeSize: 1.12 }
+      layers:
+        - { type: wash, color: '#866442', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: blotches, color: '#66452c', count: 46, at: 0.22, width: 0.3, length: 0.6, stagger: 0.5, outline: '#c4aa80', along: [0, 0.42], fadeAlong: 0.3, opacity: 0.8 }
+  images:
+    - { view: body, caption: 'Plain, silky brown, with thin cream lines on the head and neck.' }
+    - { view: head, caption: 'One cream line runs above the eye and another from the eye to the jaw.' }
+    - { view: headTop, caption: 'From above, the upper lines meet on the snout in a pale V.' }
+    - { view: body, form: young, caption: 'Hatchlings often have faint blotches on the forebody, as well as the head lines.' }
+    - { view: scales, caption: 'Small, smooth scales and a mother-of-pearl belly.' }

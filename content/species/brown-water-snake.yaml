@@ -61,3 +61,22 @@ range:
      [25.2, -27.2], [25.6, -24.9], [27.4, -23.9]]
   - [[31.2, -17.2], [33.2, -17.1], [34.2, -18.0], [34.1, -19.4], [32.8, -20.8], [31.3, -20.7], [29.9, -19.7],
      [30.0, -18.2]]
+illustration:
+  build: moderate
+  pose: figureEight
+  seed: 4
+  description: A slender, glossy, plain olive-brown snake with pale lips and a pink belly.
+  color: '#665030'
+  belly: '#ecc4a4'
+  body: { slenderness: 38, neckRadius: 0.68, tail: 0.22 }
+  head: { shape: house, width: 0.9, size: 0.97, eyeSize: 0.98, iris: '#7a5c36' }
+  scales: { rows: 19, gloss: 0.88, iridescence: 0.1 }
+  layers:
+    - { type: wash, color: '#4c3c24', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: wash, color: '#e8c2a0', across: [0.72, 1.3], fadeAcross: 0.12 }
+  headMarks:
+    - { type: lips, color: '#ecd2b4', blur: 0.1 }
+  images:
+    - { view: body, caption: 'Plain, glossy brown, with the pinkish belly showing along the sides.' }
+    - { view: head, caption: 'A pale, unspotted lip and an elliptical pupil, with no lines through the eye.' }
+    - { view: scales, caption: 'Pearly pink reaches up from the belly onto the lowest rows of scales.' }

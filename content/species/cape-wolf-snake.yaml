@@ -58,3 +58,35 @@ range:
      [19.9, -24.9], [24.8, -23.9], [26.9, -20.8], [26.0, -19.2], [23.4, -20.1], [20.6, -20.8], [18.9, -23.2],
      [17.7, -24.2], [17.7, -26.2], [16.8, -25.9], [16.1, -24.0], [14.8, -23.0], [14.2, -19.6]]
   - [[19.3, -34.1], [22.2, -33.6], [23.4, -33.6], [23.4, -34.4], [20.0, -35.2]]
+illustration:
+  build: moderate
+  pose: loop
+  seed: 5
+  description: A small, purplish-black snake with a flat head and a white tip on each scale.
+  color: '#40322f'
+  belly: '#e6e0d4'
+  body: { slenderness: 31, neckRadius: 0.78, tail: 0.11 }
+  head: { shape: wolf, iris: '#564a40', size: 1 }
+  scales: { rows: 17, gloss: 0.7 }
+  layers:
+    - { type: wash, color: '#342a2a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#e4e0da', part: tip, size: 0.18, head: false }
+    - { type: wash, color: '#e6e0d4', across: [0.95, 1.3], fadeAcross: 0.06 }
+    - { type: speckles, color: '#5c5658', across: [1.02, 1.3], density: 0.25, head: false }
+  headMarks:
+    - { type: cap, color: '#c8c2bc', y: [0, 1], density: 0.2, opacity: 0.55 }
+    - { type: sutures, color: '#d8d2c8', size: 0.2, opacity: 0.7 }
+  forms:
+    plain:
+      pose: wave
+      description: A small, plain, dark brown snake with a flat head.
+      color: '#44352e'
+      layers:
+        - { type: wash, color: '#342924', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: scaleMarks, color: '#7c6e66', part: tip, size: 0.15, opacity: 0.4, head: false }
+      headMarks: []
+  images:
+    - { view: body, caption: 'White-tipped scales make this small, dark snake look dusted with frost.' }
+    - { view: head, caption: 'A flat, broad-snouted head with a tiny eye and fine, pale speckling.' }
+    - { view: body, form: plain, caption: 'Some are plain brown or black, and can be confused with a stiletto snake.' }
+    - { view: scales, caption: 'Each smooth scale ends in white. The white belly is flecked with grey.' }

@@ -53,3 +53,22 @@ range:
      [32.9, -28.6], [30.4, -31.5], [29.3, -31.7], [29.6, -29.8], [30.0, -28.0], [30.2, -26.4], [27.4, -26.7],
      [24.9, -25.6], [24.5, -24.2], [26.9, -22.4], [26.5, -20.6], [25.0, -19.1], [21.7, -19.0], [19.5, -20.6],
      [17.5, -21.5], [15.0, -22.2], [14.8, -20.4], [15.2, -18.4]]
+illustration:
+  build: file
+  pose: loop
+  description: A grey-brown snake, triangular in section, with a white line down its spine and pink skin between its scales.
+  color: '#54484a'
+  belly: '#e6dcc8'
+  body: { slenderness: 29 }
+  head: { iris: '#221c1a', width: 1.1, size: 1.05 }
+  scales: { gap: 0.72, skin: '#a88a88' }
+  layers:
+    - { type: wash, color: '#463c3e', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: wash, color: '#e6dcc8', across: [0.86, 1.3], fadeAcross: 0.06 }
+    - { type: stripe, color: '#f4ecd6', at: 0, width: 0.27, irregularity: 0 }
+  headMarks:
+    - { type: lips, color: '#b4a698', y: [0.9, 1], blur: 0.15, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Triangular like a file, with a white stripe along the ridge of the back.' }
+    - { view: head, caption: 'A flat, broad-snouted head with a small, dark eye.' }
+    - { view: scales, caption: 'Strongly keeled scales stand apart on bare, pinkish skin. The belly is ivory.' }

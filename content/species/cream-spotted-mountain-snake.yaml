@@ -45,3 +45,33 @@ sections:
     bite. A dark snake in these mountains is far more likely to be a Rinkhals, which is dangerous and spits.
 range:
   - [[28.8, -28.6], [29.3, -28.7], [29.7, -29.3], [29.4, -29.9], [29.1, -30.2], [28.8, -29.9], [29.1, -29.3]]
+illustration:
+  build: moderate
+  pose: crescent
+  description: A short, glossy, black-brown snake with cream spots on its lips and throat.
+  color: '#322820'
+  belly: '#3e342c'
+  body: { slenderness: 25, neckRadius: 0.78, tail: 0.16 }
+  head: { shape: colubrid, eyeSize: 0.88, iris: '#3a2c22' }
+  scales: { rows: 21, gloss: 0.9 }
+  layers:
+    - { type: wash, color: '#28201a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#463c34', part: edge, size: 0.15, opacity: 0.4, head: false }
+  headMarks:
+    - { type: spot, color: '#e8d8a4', at: [0.09, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.22, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.36, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.5, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.64, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.79, 0.89], size: 0.062 }
+    - { type: spot, color: '#e8d8a4', at: [0.16, 1.12], size: 0.06 }
+    - { type: spot, color: '#e8d8a4', at: [0.32, 1.12], size: 0.06 }
+    - { type: spot, color: '#e8d8a4', at: [0.48, 1.12], size: 0.06 }
+    - { type: spot, color: '#e8d8a4', at: [0.64, 1.12], size: 0.06 }
+    - { type: spot, color: '#e8d8a4', at: [0.84, 1.2], size: 0.11 }
+    - { type: spot, color: '#e8d8a4', at: [1.04, 1.14], size: 0.11 }
+    - { type: spot, color: '#e8d8a4', at: [1.24, 1.24], size: 0.11 }
+  images:
+    - { view: body, caption: 'Short, sturdy and shiny black-brown, marked only around the mouth.' }
+    - { view: head, caption: 'Cream spots line the lips, and cream patches mark the throat.' }
+    - { view: scales, caption: 'Smooth, glossy scales without any pattern on the back.' }

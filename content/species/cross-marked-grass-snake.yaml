@@ -59,3 +59,47 @@ range:
      [16.9, -29.7], [18.1, -29.5], [18.6, -31.3], [19.4, -32.0], [20.9, -32.2], [22.0, -33.0], [23.3, -32.4],
      [24.1, -30.6], [24.3, -27.2], [26.3, -26.1], [28.1, -24.3]]
   - [[32.3, -17.7], [33.2, -17.7], [33.3, -20.3], [32.6, -20.3], [32.3, -18.9]]
+illustration:
+  build: whip
+  pose: meander
+  seed: 2
+  description: A silvery-grey snake with a broad, black-edged brown stripe on its back, another on each flank and a cross on its nape.
+  color: '#bcb090'
+  belly: '#e4b458'
+  body: { slenderness: 35, tail: 0.23, neckRadius: 0.76 }
+  head: { size: 0.95, height: 1.05, eyeSize: 0.92, iris: '#90582c' }
+  scales: { rows: 15, gloss: 0.4 }
+  layers:
+    - { type: stripe, color: '#6c4e2e', at: 0, width: 0.34, outline: '#241c16', outlineWidth: 1.8, irregularity: 0 }
+    - { type: stripe, color: '#80643f', at: 0.65, width: 0.2, outline: '#3a2c20', outlineWidth: 1, irregularity: 0 }
+    - { type: stripe, color: '#f0ead8', at: 0.89, width: 0.22 }
+    - { type: stripe, color: '#786c54', at: 1.06, width: 0.03, opacity: 0.7 }
+  headMarks:
+    - { type: cap, color: '#94805a', x: [0, 0.72], y: [0, 0.82], blur: 0.05 }
+    - { type: throat, color: '#ece2c4', x: [0, 1.2], y: [1, 1.5], blur: 0.15 }
+    - { type: lips, color: '#ece2c4' }
+    - { type: line, color: '#ece2c4', points: [[0.255, 0.5], [0.26, 0.82]], width: 0.028 }
+    - { type: line, color: '#ece2c4', points: [[0.45, 0.5], [0.45, 0.82]], width: 0.028 }
+    - { type: line, color: '#ece2c4', points: [[0.72, 0.4], [0.76, 0.9]], width: 0.05 }
+    - { type: line, color: '#48301c', points: [[0.5, 0], [1.4, 0]], width: 0.2 }
+    - { type: line, color: '#48301c', points: [[1.05, 0], [1.05, 0.9]], width: 0.15, outline: '#241c16', outlineWidth: 0.5 }
+    - { type: line, color: '#d8ccaa', points: [[0.12, 0], [0.42, 0]], width: 0.025 }
+  forms:
+    plain:
+      pose: wave
+      description: A plain, olive-grey snake with pale lips and an orange-yellow belly.
+      color: '#847a5c'
+      layers:
+        - { type: wash, color: '#70664a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: scaleMarks, color: '#504832', part: edge, size: 0.15, opacity: 0.35, head: false }
+        - { type: stripe, color: '#e8dcb8', at: 0.92, width: 0.14 }
+      headMarks:
+        - { type: lips, color: '#e4dabc', blur: 0.1 }
+        - { type: line, color: '#d4c8a4', points: [[0.255, 0.5], [0.26, 0.82]], width: 0.028 }
+        - { type: line, color: '#d4c8a4', points: [[0.45, 0.5], [0.45, 0.82]], width: 0.028 }
+  images:
+    - { view: body, caption: 'A broad, black-edged stripe on the back ends in a cross on the nape.' }
+    - { view: head, caption: 'Cream bars mark the side of the head, in front of and behind the eye.' }
+    - { view: headTop, caption: 'A dark bar meets the central stripe on the neck to make the cross.' }
+    - { view: body, form: plain, caption: 'Plain individuals have neither the stripes nor the cross.' }
+    - { view: scales, caption: 'The flank stripe is underlined in white, above a yellow-orange belly.' }

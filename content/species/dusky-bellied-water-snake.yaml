@@ -48,3 +48,30 @@ range:
   - [[30.2, -24.6], [31.1, -24.6], [31.5, -26.4], [31.0, -27.8], [31.3, -29.3], [31.3, -30.2], [30.4, -31.5],
      [28.2, -33.4], [25.8, -34.4], [24.2, -34.1], [24.8, -33.2], [26.6, -32.3], [27.8, -31.1], [28.8, -30.1],
      [29.1, -29.3], [28.6, -28.5], [29.5, -27.2]]
+illustration:
+  build: moderate
+  pose: spiral
+  description: A very glossy, olive-black snake with yellowish lower flanks and a spotted upper lip.
+  color: '#3e3824'
+  belly: '#dcc068'
+  body: { slenderness: 30, neckRadius: 0.76, tail: 0.2 }
+  head: { shape: colubrid, width: 0.88, height: 0.9, eyeSize: 0.72, iris: '#4a4028' }
+  scales: { rows: 19, gloss: 0.95 }
+  layers:
+    - { type: wash, color: '#2e2a1c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: wash, color: '#d4bc68', across: [0.66, 1.3], fadeAcross: 0.05 }
+    - { type: stripe, color: '#4c4630', at: 0.95, width: 0.07, opacity: 0.7 }
+    - { type: stripe, color: '#48443a', at: 1.3, width: 0.2, irregularity: 0.9, opacity: 0.9 }
+    - { type: speckles, color: '#48443a', across: [1.05, 1.3], density: 0.15, head: false }
+  headMarks:
+    - { type: lips, color: '#dcca84', y: [0.8, 1] }
+    - { type: spot, color: '#2a281e', at: [0.1, 0.9], size: 0.05 }
+    - { type: spot, color: '#2a281e', at: [0.22, 0.9], size: 0.05 }
+    - { type: spot, color: '#2a281e', at: [0.35, 0.9], size: 0.05 }
+    - { type: spot, color: '#2a281e', at: [0.48, 0.9], size: 0.05 }
+    - { type: spot, color: '#2a281e', at: [0.61, 0.9], size: 0.05 }
+    - { type: spot, color: '#2a281e', at: [0.74, 0.9], size: 0.05 }
+  images:
+    - { view: body, caption: 'Polished olive-black, with a yellowish band low along each side.' }
+    - { view: head, caption: 'A small eye set high on a narrow head, above a dark-spotted lip.' }
+    - { view: scales, caption: 'A dusky, blotched stripe runs down the middle of the yellow belly.' }

@@ -44,3 +44,21 @@ sections:
     a bite that can cost a finger.
 range:
   - [[32.7, -18.2], [33.8, -18.1], [35.0, -18.7], [35.2, -19.7], [34.5, -20.4], [32.8, -20.4], [32.6, -19.3]]
+illustration:
+  build: burrower
+  pose: crescent
+  description: A tiny, glossy, blue-black snake with no neck and a pale band around its snout.
+  color: '#282830'
+  belly: '#38363a'
+  body: { slenderness: 23, neckRadius: 0.84, tail: 0.07, tailTip: tapered }
+  head: { shape: wolf, iris: '#564a40', size: 1, width: 0.84, height: 1.15, eyeSize: 0.85 }
+  scales: { rows: 17, gloss: 0.9, iridescence: 0.2 }
+  layers:
+    - { type: wash, color: '#222126', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: stipple, color: '#a4a4b0', density: 0.14, opacity: 0.4, across: [0, 1.3] }
+  headMarks:
+    - { type: line, color: '#d8d0c0', points: [[0.05, 0], [0.07, 0.45], [0.16, 0.66], [0.3, 0.76]], width: 0.075 }
+  images:
+    - { view: body, caption: 'Tiny, glossy and blue-black, with no neck and a very short tail.' }
+    - { view: head, caption: 'A narrow, whitish band rims the rounded snout.' }
+    - { view: scales, caption: 'Only a faint stipple marks the smooth, dark scales.' }

@@ -50,3 +50,28 @@ range:
      [36.8, -18.8], [35.4, -20.4], [36.0, -22.0], [35.8, -24.7], [33.4, -26.0], [32.8, -28.3], [31.6, -28.4],
      [30.7, -26.8], [30.2, -25.2], [29.3, -24.1], [28.0, -25.3], [27.1, -24.7], [27.0, -22.3], [25.0, -21.2],
      [22.6, -20.3], [21.2, -19.3]]
+illustration:
+  build: whip
+  pose: serpentine
+  description: A small, thin, bark-grey snake with a dark zigzag band down its back and an orange tail tip.
+  color: '#aca290'
+  belly: '#c4beb2'
+  body: { slenderness: 44, tail: 0.25, neckRadius: 0.68 }
+  head: { shape: colubrid, height: 0.85, eyeSize: 1.12, iris: '#9c7a48' }
+  scales: { rows: 17, gloss: 0.15 }
+  layers:
+    - { type: mottle, color: '#b4aca0', density: 0.4, size: 0.4, opacity: 0.6 }
+    - { type: stipple, color: '#484038', density: 0.25, across: [0, 1.3], opacity: 0.7 }
+    - { type: stripe, color: '#4c3e32', at: 0, width: 0.32 }
+    - { type: blotches, color: '#26201c', count: 54, at: 0.21, width: 0.26, length: 0.5, stagger: 0.5 }
+    - { type: stripe, color: '#625850', at: 0.68, width: 0.1, opacity: 0.6 }
+    - { type: mottle, color: '#6c665e', across: [1, 1.3], density: 0.45, size: 0.25 }
+    - { type: wash, color: '#d88a4c', along: [0.88, 1], fadeAlong: 0.12, across: [0, 1.3], opacity: 0.92 }
+  headMarks:
+    - { type: cap, color: '#483e36', x: [0.05, 1.3], y: [0, 0.36], blur: 0.06 }
+    - { type: line, color: '#302822', points: [[0.08, 0.6], [0.35, 0.62], [0.65, 0.68], [1.4, 0.68]], width: 0.07, blur: 0.05 }
+    - { type: lips, color: '#ccc6b8', density: 0.8 }
+  images:
+    - { view: body, caption: 'Bark grey, with a dark, jagged band down the back and an orange tail tip.' }
+    - { view: head, caption: 'The flat head is dark on top, with a streak through the eye.' }
+    - { view: scales, caption: 'Black spots touch the dark band on the spine. The belly is mottled grey.' }

@@ -55,3 +55,32 @@ range:
   - [[33.1, -15.9], [34.4, -16.3], [35.5, -17.0], [36.8, -18.8], [35.4, -20.4], [36.0, -22.0], [35.8, -24.5],
      [34.7, -24.7], [33.6, -23.6], [33.0, -22.0], [31.4, -22.3], [29.7, -22.2], [28.3, -21.6], [28.5, -19.8],
      [29.7, -19.7], [30.8, -20.8], [32.0, -19.6], [32.2, -17.8], [33.1, -17.2]]
+illustration:
+  build: whip
+  pose: doubleLoop
+  description: A slim, dark olive-brown snake with white lips and a yellow belly bordered by two black lines.
+  color: '#7c6846'
+  belly: '#f0ead8'
+  body: { slenderness: 50, tail: 0.32 }
+  head: { iris: '#845428' }
+  scales: { rows: 17, gloss: 0.35 }
+  layers:
+    - { type: wash, color: '#665236', across: [0, 0.4], fadeAcross: 0.05 }
+    - { type: scaleMarks, color: '#342c20', part: edge, size: 0.15, across: [0, 0.4], opacity: 0.45, head: false }
+    - { type: stripe, color: '#988660', at: 0.47, width: 0.11, opacity: 0.6 }
+    - { type: wash, color: '#f0ead8', across: [0.82, 1.3], fadeAcross: 0.02 }
+    - { type: stripe, color: '#ecd040', at: 1.3, width: 0.42, irregularity: 0 }
+    - { type: stripe, color: '#201c18', at: 1.085, width: 0.028, irregularity: 0 }
+    - { type: stripe, color: '#2c261e', at: 0.8, width: 0.045, irregularity: 0 }
+  headMarks:
+    - { type: lips, color: '#f0ead8', y: [0.82, 1] }
+    - { type: line, color: '#2c241c', points: [[0.01, 0], [0.03, 0.7], [0.3, 0.82], [0.9, 0.82]], width: 0.022 }
+    - { type: spot, color: '#2c241c', at: [0.16, 0.92], size: 0.02 }
+    - { type: spot, color: '#2c241c', at: [0.3, 0.92], size: 0.02 }
+    - { type: spot, color: '#2c241c', at: [0.44, 0.92], size: 0.02 }
+    - { type: spot, color: '#2c241c', at: [0.6, 0.92], size: 0.02 }
+    - { type: spot, color: '#2c241c', at: [0.74, 0.92], size: 0.02 }
+  images:
+    - { view: body, caption: 'Drab olive-brown above, with only a hint of a stripe along each side.' }
+    - { view: head, caption: 'A dark line runs along the top of the white, black-dotted lip.' }
+    - { view: scales, caption: 'The yellow belly is edged by two black lines, with white outside them.' }

@@ -48,3 +48,24 @@ range:
      [17.1, -29.4]]
   - [[19.2, -33.0], [20.4, -32.9], [20.7, -33.5], [20.1, -33.9], [19.3, -33.8]]
   - [[22.4, -31.2], [23.3, -31.0], [23.5, -31.9], [22.8, -32.4], [22.2, -32.0]]
+illustration:
+  build: moderate
+  pose: hairpin
+  description: A small, lemon-yellow snake with bold, dark brown blotches and a short, rounded head.
+  color: '#d8c450'
+  belly: '#ece6cc'
+  body: { slenderness: 27, neckRadius: 0.76, tail: 0.12 }
+  head: { shape: small, size: 1.1, width: 1.1, eyeSize: 1.15, pupil: vertical, iris: '#8a7040' }
+  scales: { rows: 23, gloss: 0.6 }
+  layers:
+    - { type: wash, color: '#d0b43c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: wash, color: '#ece6cc', across: [0.82, 1.3], fadeAcross: 0.2 }
+    - { type: blotches, color: '#3c281a', count: 30, at: 0.23, width: 0.46, length: 0.52, stagger: 0.45, irregularity: 0.45 }
+  headMarks:
+    - { type: lips, color: '#ece6cc', blur: 0.15 }
+    - { type: line, color: '#3c281a', points: [[0.2, 0], [0.24, 0.4], [0.35, 0.6], [0.6, 0.72], [0.82, 0.88]], width: 0.08 }
+    - { type: polygon, color: '#3c281a', points: [[0.44, 0], [0.52, 0.34], [0.9, 0.48], [0.96, 0.26], [0.68, 0]] }
+  images:
+    - { view: body, caption: 'Bold, dark brown spots alternate along a lemon-yellow back.' }
+    - { view: head, caption: 'The short, rounded head has dark marks on top and creamy lips.' }
+    - { view: scales, caption: 'Dark blotches on smooth yellow scales, with a plain cream belly.' }

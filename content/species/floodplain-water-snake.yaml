@@ -48,3 +48,25 @@ range:
      [31.3, -20.3], [32.8, -19.8], [33.9, -18.9]]
   - [[31.2, -23.1], [31.9, -23.1], [32.2, -25.0], [32.5, -26.4], [32.5, -27.7], [31.7, -27.6], [31.3, -26.2],
      [31.1, -24.4]]
+illustration:
+  build: moderate
+  pose: meander
+  seed: 3
+  description: A small, blackish-olive snake with a clear yellow upper lip and an orange-yellow belly.
+  color: '#443e28'
+  belly: '#e4a63c'
+  body: { slenderness: 29, neckRadius: 0.74, tail: 0.17 }
+  head: { shape: colubrid, width: 0.92, eyeSize: 0.9, iris: '#54422a' }
+  scales: { rows: 19, gloss: 0.75 }
+  layers:
+    - { type: wash, color: '#322e1e', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: wash, color: '#e4a63c', across: [0.92, 1.3], fadeAcross: 0.06 }
+    - { type: speckles, color: '#8a6a34', across: [1.02, 1.3], density: 0.12, opacity: 0.5, head: false }
+    - { type: stripe, color: '#3a3628', at: 1.3, width: 0.1, along: [0.83, 1] }
+  headMarks:
+    - { type: throat, color: '#e4cc88', x: [0, 1.1], y: [1, 1.5], blur: 0.15 }
+    - { type: lips, color: '#ecca4c', x: [0, 0.98], y: [0.79, 1] }
+  images:
+    - { view: body, caption: 'Small and plain blackish olive, with a bright yellow lip.' }
+    - { view: head, caption: 'A clean yellow stripe runs along the upper lip, below a round pupil.' }
+    - { view: scales, caption: 'The dark back ends at an orange-yellow, faintly spotted belly.' }

@@ -47,3 +47,26 @@ sections:
 range:
   - [[24.2, -17.4], [25.2, -17.4], [25.3, -18.0], [24.5, -18.3], [24.1, -18.0]]
   - [[32.5, -15.4], [33.3, -15.5], [34.5, -16.4], [35.1, -17.2], [34.7, -17.5], [33.9, -16.8], [32.9, -16.3]]
+illustration:
+  build: moderate
+  pose: wave
+  seed: 5
+  description: A dark olive-brown snake with three thin dark lines, a small head and a lead-grey belly.
+  color: '#786a4a'
+  belly: '#868a8c'
+  body: { slenderness: 33, tail: 0.19, neckRadius: 0.78 }
+  head: { shape: colubrid, size: 0.9, width: 0.92, eyeSize: 0.95, iris: '#7c5a30' }
+  scales: { rows: 17, gloss: 0.45 }
+  layers:
+    - { type: wash, color: '#685c40', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: stripe, color: '#2c281e', at: 0, width: 0.08 }
+    - { type: stripe, color: '#2c281e', at: 0.58, width: 0.09 }
+    - { type: scaleMarks, color: '#dcd8c8', part: tip, size: 0.22, across: [0.52, 0.65], density: 0.4, head: false }
+    - { type: scaleMarks, color: '#dcd8c8', part: tip, size: 0.2, across: [0, 0.06], density: 0.3, head: false }
+    - { type: wash, color: '#868a8c', across: [0.9, 1.3], fadeAcross: 0.1 }
+  headMarks:
+    - { type: lips, color: '#aca89a', blur: 0.12 }
+  images:
+    - { view: body, caption: 'Sombre olive-brown, here with three thin, dark lines flecked with white.' }
+    - { view: head, caption: 'A small head with a rounded snout and dull, greyish lips.' }
+    - { view: scales, caption: 'The lead-grey belly separates it from the Striped Skaapsteker.' }

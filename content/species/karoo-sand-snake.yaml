@@ -56,3 +56,28 @@ range:
      [21.7, -26.2], [22.6, -27.3], [25.7, -28.1], [27.6, -29.0], [27.7, -30.7], [27.2, -32.2], [27.2, -33.8],
      [25.8, -34.5], [22.0, -34.7], [20.0, -35.3], [18.0, -34.7], [17.4, -33.0], [17.6, -31.9], [16.3, -29.2],
      [15.3, -28.2], [14.5, -26.5], [13.9, -22.4], [12.5, -20.2], [11.5, -18.3]]
+illustration:
+  build: whip
+  pose: alert
+  description: A very slender, sandy grey-brown snake with a pale stripe on each side, a long head and a large eye.
+  color: '#968262'
+  belly: '#e8e0c8'
+  body: { slenderness: 55, tail: 0.31 }
+  head: { width: 0.94, eyeSize: 1.05, iris: '#8c5c2c' }
+  scales: { rows: 17, gloss: 0.3 }
+  layers:
+    - { type: wash, color: '#887454', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: stripe, color: '#dccca8', at: 0.52, width: 0.13 }
+    - { type: stripe, color: '#766048', at: 0.71, width: 0.26 }
+    - { type: wash, color: '#e8e0c8', across: [0.87, 1.3], fadeAcross: 0.06 }
+    - { type: stripe, color: '#948e82', at: 1.05, width: 0.09 }
+    - { type: stripe, color: '#dcb47c', at: 1.3, width: 0.25, opacity: 0.4, blur: 0.2 }
+    - { type: scaleMarks, color: '#ddcfa8', part: center, size: 0.4, across: [0, 0.05], head: false }
+  headMarks:
+    - { type: lips, color: '#ece6d4', blur: 0.1 }
+    - { type: line, color: '#f0eadc', points: [[0.255, 0.5], [0.26, 0.82]], width: 0.028 }
+    - { type: line, color: '#f0eadc', points: [[0.45, 0.5], [0.45, 0.82]], width: 0.028 }
+  images:
+    - { view: body, caption: 'Thin as a whip, with a pale side stripe and a row of dots on the spine.' }
+    - { view: head, caption: 'White bars frame the large eye, but the top of the head is plain.' }
+    - { view: scales, caption: 'A pale stripe lies above the darker flank. The belly is edged with grey.' }

@@ -50,3 +50,29 @@ range:
      [28.2, -33.4], [25.8, -34.5], [22.0, -34.7], [20.0, -35.3], [18.0, -34.7], [17.7, -33.2], [18.4, -32.5],
      [19.3, -32.6], [20.4, -33.5], [23.5, -33.7], [25.4, -33.1], [27.0, -32.4], [28.6, -31.3], [29.1, -29.6],
      [29.3, -27.8], [29.6, -26.4], [28.0, -26.5], [27.4, -25.0], [28.3, -23.8]]
+illustration:
+  build: moderate
+  pose: spiral
+  description: A solid, plain olive-green snake with satiny scales and a small eye.
+  color: '#5c5836'
+  belly: '#a8a78e'
+  body: { slenderness: 28, neckRadius: 0.74, tail: 0.16 }
+  head: { shape: house, eyeSize: 0.78, width: 0.96, iris: '#54482c' }
+  scales: { rows: 23, gloss: 0.55 }
+  layers:
+    - { type: wash, color: '#4a472c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#36341f', part: edge, size: 0.15, opacity: 0.35, head: false }
+  headMarks:
+    - { type: throat, color: '#c4c6a8', x: [0, 1.4], y: [1.02, 1.5], blur: 0.2, opacity: 0.8 }
+  forms:
+    black:
+      pose: meander
+      description: A solid, plain, olive-black snake with satiny scales.
+      color: '#2e2f28'
+      layers:
+        - { type: wash, color: '#232420', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+  images:
+    - { view: body, caption: 'One even shade of olive from head to tail, without any markings.' }
+    - { view: head, caption: 'A rather small eye, and no pale lines on the head.' }
+    - { view: body, form: black, caption: 'Some are almost black, and are easily confused with dangerous snakes.' }
+    - { view: scales, caption: 'Satiny olive scales shade into a grey-green belly.' }

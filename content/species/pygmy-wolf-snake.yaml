@@ -44,3 +44,23 @@ sections:
     detail to trust with your fingers.
 range:
   - [[32.2, -26.1], [33.2, -26.1], [33.1, -27.5], [32.7, -28.5], [32.1, -28.4], [31.9, -27.4], [31.9, -26.7]]
+illustration:
+  build: moderate
+  pose: hairpin
+  seed: 2
+  description: A very small, purplish-brown snake with a greyish bloom and a broad white band around its snout.
+  color: '#3c3034'
+  belly: '#3a3234'
+  body: { slenderness: 25, neckRadius: 0.84, tail: 0.08 }
+  head: { shape: wolf, iris: '#564a40', size: 1 }
+  scales: { rows: 17, gloss: 0.7 }
+  layers:
+    - { type: wash, color: '#30262c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: stipple, color: '#c0b8bc', density: 0.32, opacity: 0.55, head: false }
+    - { type: scaleMarks, color: '#b8b0b4', part: tip, size: 0.12, opacity: 0.6, head: false }
+  headMarks:
+    - { type: polygon, color: '#eee8dc', points: [[0, 0], [0.11, 0], [0.15, 0.42], [0.28, 0.5], [0.5, 0.68], [0.5, 0.8], [0.3, 0.98], [0, 0.98]], blur: 0.03 }
+  images:
+    - { view: body, caption: 'A miniature, purple-brown snake with a white-rimmed snout.' }
+    - { view: head, caption: 'The broad white band curves around the snout and back to the eye.' }
+    - { view: scales, caption: 'Pale stippling lends the scales a grey bloom. The belly is dark.' }

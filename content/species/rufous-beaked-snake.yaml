@@ -50,3 +50,35 @@ range:
      [36.5, -18.7], [35.6, -18.9], [34.6, -17.8], [33.9, -18.3], [34.0, -20.6], [35.7, -21.6], [35.7, -23.3],
      [33.4, -24.3], [32.3, -26.3], [31.5, -26.2], [30.4, -24.6], [29.2, -23.3], [27.8, -22.5], [28.5, -20.3],
      [30.6, -19.9], [31.7, -18.8], [31.6, -17.6], [29.6, -17.8], [27.7, -18.8], [24.7, -19.3], [23.0, -19.3]]
+illustration:
+  build: whip
+  pose: alert
+  seed: 5
+  description: A sturdy, reddish-brown snake with dark-edged scales, a hooked snout and a dark streak through its large eye.
+  color: '#b8966c'
+  belly: '#ece2ca'
+  body: { slenderness: 37, neckRadius: 0.76 }
+  head: { shape: beaked, size: 1.05, iris: '#7a4420' }
+  scales: { rows: 17, gloss: 0.4 }
+  layers:
+    - { type: wash, color: '#a88256', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: scaleMarks, color: '#7c5434', part: edge, size: 0.2, opacity: 0.65, head: false, across: [0, 0.88] }
+    - { type: wash, color: '#ece2ca', across: [0.9, 1.3], fadeAcross: 0.15 }
+  headMarks:
+    - { type: lips, color: '#ece2ca', blur: 0.2 }
+    - { type: line, color: '#2c1f17', points: [[0.13, 0.6], [0.35, 0.62], [0.66, 0.68]], width: 0.085, blur: 0.07 }
+  forms:
+    young:
+      pose: wave
+      description: A slim, pale snake speckled with red-brown, with a hooked snout and a dark eye streak.
+      color: '#d0b894'
+      body: { slenderness: 41 }
+      head: { size: 1.15 }
+      layers:
+        - { type: scaleMarks, color: '#98522e', part: center, size: 0.65, density: 0.45, head: false, across: [0, 0.85] }
+        - { type: wash, color: '#ece2ca', across: [0.9, 1.3], fadeAcross: 0.15 }
+  images:
+    - { view: body, caption: 'Long and muscular, with dark-edged scales like fine netting.' }
+    - { view: head, caption: 'A sharp, hooked snout and a dark streak through the eye.' }
+    - { view: body, form: young, caption: 'Juveniles are speckled with red-brown, and already wear the dark mask.' }
+    - { view: scales, caption: 'Smooth, pale-centred scales and a cream belly.' }

@@ -58,3 +58,38 @@ range:
      [29.6, -30.6], [29.2, -28.7], [30.1, -27.3], [29.6, -26.4], [27.6, -27.0], [24.8, -26.7], [24.6, -24.5],
      [23.0, -23.4], [21.7, -21.9]]
   - [[30.7, -17.6], [32.8, -17.5], [33.3, -18.5], [33.2, -20.3], [32.5, -20.3], [32.3, -19.2], [30.8, -18.4]]
+illustration:
+  build: whip
+  pose: loop
+  description: An olive-brown snake with a dashed white line on its spine, a cream stripe on each side and a short snout.
+  color: '#9c8458'
+  belly: '#e8e0b4'
+  body: { slenderness: 41, tail: 0.28, neckRadius: 0.74 }
+  head: { size: 0.92, height: 1.12, width: 1.1, eyeSize: 1.05, iris: '#8c5a28' }
+  scales: { rows: 17, gloss: 0.4 }
+  layers:
+    - { type: wash, color: '#72582f', across: [0, 0.4], fadeAcross: 0.02 }
+    - { type: scaleMarks, color: '#261e16', part: edge, size: 0.2, across: [0, 0.4], head: false, opacity: 0.5 }
+    - { type: stripe, color: '#dccc98', at: 0.47, width: 0.12 }
+    - { type: scaleMarks, color: '#f0e8cc', part: center, size: 0.55, across: [0, 0.05], head: false }
+    - { type: wash, color: '#e8e0b4', across: [0.9, 1.3], fadeAcross: 0.06 }
+    - { type: blotches, color: '#504836', count: 90, at: 1.08, width: 0.05, length: 0.35, irregularity: 0 }
+  headMarks:
+    - { type: lips, color: '#e8dfc0', blur: 0.08 }
+    - { type: line, color: '#e0d4ac', points: [[0.255, 0.5], [0.26, 0.82]], width: 0.028 }
+    - { type: line, color: '#e0d4ac', points: [[0.45, 0.5], [0.45, 0.82]], width: 0.028 }
+    - { type: sutures, color: '#8c6038', size: 0.18, opacity: 0.6 }
+  forms:
+    plain:
+      pose: alert
+      description: A plain, olive grey-brown snake with pale lips and a short snout.
+      color: '#887654'
+      layers:
+        - { type: wash, color: '#746244', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: scaleMarks, color: '#443c2a', part: edge, size: 0.15, opacity: 0.4, head: false }
+        - { type: wash, color: '#e0d8ac', across: [0.88, 1.3], fadeAcross: 0.15 }
+  images:
+    - { view: body, caption: 'White dashes run down the spine like stitching, between two cream stripes.' }
+    - { view: head, caption: 'A big eye, a fairly short snout and pale lips.' }
+    - { view: body, form: plain, caption: 'Some adults are an almost uniform olive or grey-brown.' }
+    - { view: scales, caption: 'Black-edged scales on the back, and a row of dark dots along each edge of the belly.' }

@@ -52,3 +52,35 @@ range:
      [24.2, -29.9], [26.6, -28.9], [28.2, -27.3], [29.6, -25.8]]
   - [[15.8, -26.0], [16.9, -26.0], [17.0, -26.9], [16.0, -27.1]]
   - [[18.1, -27.0], [19.2, -26.9], [19.3, -27.9], [18.2, -28.0]]
+illustration:
+  build: moderate
+  pose: meander
+  description: A slim, pinkish-tan snake with a flat head and a double row of dark-edged brown blotches.
+  color: '#bc9c7a'
+  belly: '#e6dcc0'
+  body: { slenderness: 40, neckRadius: 0.62, tail: 0.18 }
+  head: { shape: house, width: 1.1, height: 0.86, eyeSize: 1.15, iris: '#a87a48' }
+  scales: { rows: 23, gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#a8845e', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: blotches, color: '#70482e', count: 38, at: 0.2, width: 0.38, length: 0.56, stagger: 0.35, outline: '#38261c', irregularity: 0.5 }
+    - { type: blotches, color: '#7c5a40', count: 38, at: 0.7, width: 0.15, length: 0.3, offset: 0.5, opacity: 0.7 }
+  headMarks:
+    - { type: lips, color: '#e2d2b8', blur: 0.15 }
+    - { type: line, color: '#54382a', points: [[0.12, 0.6], [0.35, 0.62], [0.62, 0.72], [0.9, 0.92]], width: 0.055, blur: 0.05 }
+    - { type: spot, color: '#60422e', at: [0.64, 0.18], size: 0.1, opacity: 0.7 }
+    - { type: spot, color: '#60422e', at: [0.95, 0.3], size: 0.16 }
+    - { type: sutures, color: '#7a5a42', opacity: 0.6 }
+  forms:
+    western:
+      pose: loop
+      description: A slim, yellowish-brown snake with small brown spots that fade towards its tail.
+      color: '#b89c6c'
+      layers:
+        - { type: wash, color: '#a4885c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+        - { type: blotches, color: '#6e5034', count: 48, at: 0.2, width: 0.26, length: 0.45, stagger: 0.5, along: [0, 0.6], fadeAlong: 0.5, opacity: 0.85 }
+  images:
+    - { view: body, caption: 'Paired brown blotches run down the back, joining here and there in a zigzag.' }
+    - { view: head, caption: 'A flat head with a large, cat-like eye and a dark streak behind it.' }
+    - { view: body, form: western, caption: 'In the dry west the spots are smaller and fade towards the tail.' }
+    - { view: scales, caption: 'Dark-edged blotches on small, smooth scales, above an off-white belly.' }

@@ -64,3 +64,40 @@ range:
   - [[15.6, -27.0], [16.4, -27.0], [16.4, -27.9], [15.7, -27.9]]
   - [[14.2, -20.1], [15.3, -20.1], [15.8, -22.3], [14.8, -22.4]]
   - [[12.9, -16.8], [13.6, -16.8], [13.6, -17.5], [12.9, -17.5]]
+illustration:
+  build: moderate
+  pose: loop
+  seed: 9
+  description: A yellowish-grey snake with three rows of dark-edged brown spots and a dark streak through its eye.
+  color: '#b0a480'
+  belly: '#dcd098'
+  body: { slenderness: 36, tail: 0.23, neckRadius: 0.74 }
+  head: { shape: sand, size: 0.9, eyeSize: 0.85, iris: '#8c6030' }
+  scales: { rows: 17, gloss: 0.35 }
+  layers:
+    - { type: wash, color: '#a09468', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: wash, color: '#e4dcbc', across: [0.84, 1.3], fadeAcross: 0.1 }
+    - { type: scaleMarks, color: '#cc803c', part: center, size: 0.45, across: [0.72, 0.95], density: 0.25, head: false }
+    - { type: blotches, color: '#76542f', count: 44, width: 0.3, length: 0.62, outline: '#2a2018', outlineWidth: 0.8 }
+    - { type: blotches, color: '#76542f', count: 44, at: 0.52, width: 0.27, length: 0.55, offset: 0.5, outline: '#2a2018', outlineWidth: 0.8 }
+    - { type: mottle, color: '#707c84', across: [1, 1.3], density: 0.4, size: 0.25, opacity: 0.7, head: false }
+  headMarks:
+    - { type: cap, color: '#7c6840', y: [0, 0.36], blur: 0.1 }
+    - { type: lips, color: '#e8e0c4' }
+    - { type: line, color: '#483420', points: [[0.08, 0.6], [0.35, 0.62], [0.65, 0.68], [1.25, 0.68]], width: 0.085, blur: 0.05 }
+    - { type: sutures, color: '#483420', size: 0.18, opacity: 0.6 }
+  forms:
+    striped:
+      pose: meander
+      description: An olive-grey snake with a dark zigzag on its back and a ragged stripe on each side.
+      color: '#a09a74'
+      layers:
+        - { type: wash, color: '#e4dcbc', across: [0.84, 1.3], fadeAcross: 0.1 }
+        - { type: zigzag, color: '#60482c', count: 46, width: 0.2, amplitude: 0.09, outline: '#2a2018', outlineWidth: 0.6 }
+        - { type: stripe, color: '#60482c', at: 0.56, width: 0.2, outline: '#2a2018', outlineWidth: 0.6, irregularity: 1, along: [0.25, 1] }
+        - { type: blotches, color: '#60482c', count: 46, at: 0.56, width: 0.27, length: 0.7, outline: '#2a2018', outlineWidth: 0.6, along: [0, 0.27] }
+  images:
+    - { view: body, caption: 'Rows of bold, dark-edged brown spots run down the back and sides.' }
+    - { view: head, caption: 'A smallish head, with a dark streak through the round-pupilled eye.' }
+    - { view: body, form: striped, caption: 'In the north and east the spots often fuse into a zigzag and ragged stripes.' }
+    - { view: scales, caption: 'Dark-edged spots and orange flecks, above a belly mottled with blue-grey.' }

@@ -56,3 +56,28 @@ range:
      [29.8, -26.8], [28.3, -28.5], [27.2, -30.1], [25.2, -29.9], [23.7, -28.7], [23.2, -27.4], [25.1, -25.3],
      [25.7, -22.6], [24.0, -22.0], [22.0, -22.4], [20.5, -23.3], [17.6, -23.5], [16.5, -24.3], [15.2, -22.2],
      [14.6, -19.9]]
+illustration:
+  build: moderate
+  pose: serpentine
+  seed: 6
+  description: A straw-coloured snake with three black-edged brown stripes and a small, pointed head.
+  color: '#c4b890'
+  belly: '#eeeadc'
+  body: { slenderness: 35, tail: 0.21, neckRadius: 0.76 }
+  head: { shape: sand, size: 0.86, width: 0.95, eyeSize: 0.8, iris: '#886034' }
+  scales: { rows: 17, gloss: 0.4 }
+  layers:
+    - { type: wash, color: '#eeeadc', across: [0.8, 1.3], fadeAcross: 0.06 }
+    - { type: stripe, color: '#5c4028', at: 0, width: 0.24, outline: '#201a16', outlineWidth: 1.5, irregularity: 0 }
+    - { type: stripe, color: '#e0d08c', at: 0, width: 0.035, irregularity: 0 }
+    - { type: stripe, color: '#6c4c30', at: 0.58, width: 0.24, outline: '#201a16', outlineWidth: 1.5, irregularity: 0 }
+    - { type: stripe, color: '#e0e098', at: 1.3, width: 0.3, opacity: 0.7, blur: 0.2 }
+  headMarks:
+    - { type: cap, color: '#a0906a', y: [0, 0.45], blur: 0.1 }
+    - { type: lips, color: '#f0ecde', y: [0.8, 1] }
+    - { type: line, color: '#54391f', points: [[0.08, 0.6], [0.35, 0.62], [0.65, 0.68], [1.3, 0.7]], width: 0.1, blur: 0.05 }
+    - { type: line, color: '#5c4028', points: [[0.7, 0], [1.2, 0]], width: 0.09 }
+  images:
+    - { view: body, caption: 'Three clean, black-edged stripes run the full length of the pale body.' }
+    - { view: head, caption: 'The side stripe continues through the eye to the snout, above a white lip.' }
+    - { view: scales, caption: 'A yellowish hairline splits the middle stripe. The white belly has a lemon wash.' }

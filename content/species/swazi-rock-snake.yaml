@@ -45,3 +45,23 @@ sections:
 range:
   - [[28.9, -22.7], [30.7, -22.6], [31.1, -23.9], [31.6, -25.2], [31.8, -26.4], [31.6, -27.5], [31.0, -28.3],
      [30.3, -28.1], [30.4, -26.5], [30.1, -25.2], [29.9, -24.2], [29.0, -23.5]]
+illustration:
+  build: moderate
+  pose: doubleLoop
+  description: A very slender, plain reddish-brown snake with a flat head and prominent eyes.
+  color: '#966440'
+  belly: '#ece0c8'
+  body: { slenderness: 54, neckRadius: 0.6, tail: 0.24 }
+  head: { shape: house, size: 1.12, width: 1.16, height: 0.86, eyeSize: 1.32, iris: '#a8743e' }
+  scales: { rows: 17, gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#7c4e30', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#683a24', part: edge, size: 0.18, opacity: 0.4, head: false }
+    - { type: wash, color: '#d8b88e', across: [0.82, 1.3], fadeAcross: 0.25, opacity: 0.7 }
+    - { type: wash, color: '#ece0c8', across: [1.02, 1.3], fadeAcross: 0.06 }
+  headMarks:
+    - { type: lips, color: '#d0aa80', blur: 0.25, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Long, thin and plain red-brown, with a head much wider than the neck.' }
+    - { view: head, caption: 'A protruding eye with a slit pupil, and no pale lines on the flat head.' }
+    - { view: scales, caption: 'Unmarked, smooth scales fade into a creamy white belly.' }

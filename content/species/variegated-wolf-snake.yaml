@@ -49,3 +49,24 @@ range:
   - [[32.2, -17.6], [33.3, -17.6], [33.0, -19.4], [32.8, -20.8], [32.1, -21.4], [31.6, -20.6], [32.2, -19.4]]
   - [[29.2, -21.6], [30.3, -21.6], [31.0, -22.8], [32.1, -23.6], [32.4, -25.8], [32.3, -27.4], [31.6, -28.0],
      [30.7, -27.6], [31.1, -26.2], [30.6, -25.4], [28.7, -25.3], [27.7, -24.2], [27.9, -23.2], [28.9, -22.6]]
+illustration:
+  build: moderate
+  pose: serpentine
+  seed: 3
+  description: A slim, black snake, marbled all over with white flecks, with a flat head.
+  color: '#282424'
+  belly: '#363030'
+  body: { slenderness: 34, neckRadius: 0.76, tail: 0.12 }
+  head: { shape: wolf, iris: '#564a40' }
+  scales: { rows: 17, gloss: 0.65 }
+  layers:
+    - { type: stipple, color: '#e4e0d6', density: 0.25 }
+    - { type: scaleMarks, color: '#e8e4da', part: tip, size: 0.32, density: 0.65, head: false }
+    - { type: scaleMarks, color: '#e8e4da', part: edge, size: 0.16, density: 0.25, head: false }
+    - { type: mottle, color: '#262222', density: 0.35, size: 0.5, opacity: 0.85, head: false }
+  headMarks:
+    - { type: sutures, color: '#d8d2c8', size: 0.2, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'Irregular white flecks give the black body a salt-and-pepper pattern.' }
+    - { view: head, caption: 'The flat, dark head is flecked with white and has a small eye.' }
+    - { view: scales, caption: 'White flecks combine into marbling. The belly is dark, unlike most Cape Wolf Snakes.' }

@@ -51,3 +51,22 @@ range:
   - [[28.1, -27.7], [29.1, -27.7], [29.6, -28.8], [29.4, -30.3], [29.7, -31.3], [28.8, -32.3], [28.2, -31.0],
      [28.1, -30.1], [28.7, -29.2]]
   - [[30.1, -25.2], [31.0, -25.0], [31.4, -26.2], [30.8, -26.7], [30.1, -26.2]]
+illustration:
+  build: moderate
+  pose: figureEight
+  description: A plain, pale olive-brown snake with a small head and yellow lips, flanks and belly.
+  color: '#8c7c48'
+  belly: '#e4cc5c'
+  body: { slenderness: 33, neckRadius: 0.76, tail: 0.18 }
+  head: { shape: colubrid, size: 0.9, height: 0.92, eyeSize: 0.88, iris: '#6e5a30' }
+  scales: { rows: 19, gloss: 0.6 }
+  layers:
+    - { type: wash, color: '#766638', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#544c2c', part: edge, size: 0.15, opacity: 0.35, across: [0, 0.65], head: false }
+    - { type: wash, color: '#dccc74', across: [0.64, 1], fadeAcross: 0.2 }
+  headMarks:
+    - { type: lips, color: '#e2d27c', blur: 0.1 }
+  images:
+    - { view: body, caption: 'Plain olive-brown above, turning yellow low on the sides.' }
+    - { view: head, caption: 'A small, unstriped head with a pale yellow upper lip.' }
+    - { view: scales, caption: 'The olive back gives way to yellow flanks and a deeper yellow belly.' }
