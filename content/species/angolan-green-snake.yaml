@@ -49,3 +49,22 @@ range:
     [32.9, -28.7], [33.6, -25.8], [34.2, -24.9], [33.2, -22.6], [34.0, -20.9], [35.3, -20.0], [36.6, -18.6], [34.0, -15.3],
     [29.6, -15.0], [26.0, -17.0], [19.0, -16.8]]
   - [[15.8, -20.6], [15.2, -21.6], [16.3, -22.9], [17.3, -22.9], [17.4, -21.3], [16.5, -20.6]]
+illustration:
+  build: tree
+  description: A fairly sturdy emerald snake with black skin between its scales and bluish-white flecks on its forebody.
+  color: '#4a9440'
+  belly: '#b4d078'
+  pose: loop
+  body: { slenderness: 44, tail: 0.29 }
+  head: { eyeSize: 0.8, height: 0.86, width: 0.92, iris: '#7a6430' }
+  scales: { rows: 15, gloss: 0.55, gap: 0.3, skin: '#141a14' }
+  layers:
+    - { type: wash, color: '#387a38', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#141a14', part: edge, size: 0.14, opacity: 0.65, head: false }
+    - { type: scaleMarks, color: '#bfe0e0', part: base, size: 0.26, density: 0.35, along: [0.01, 0.55], fadeAlong: 0.2, across: [0, 0.85] }
+  headMarks:
+    - { type: lips, color: '#b4d078', blur: 0.3 }
+  images:
+    - { view: body, caption: 'Emerald green, with small, bluish-white flecks on the forebody.' }
+    - { view: head, caption: 'A round pupil and light green lips. A green Boomslang is easily confused with it.' }
+    - { view: scales, caption: 'Black skin shows between smooth scales. The belly is light green.' }

@@ -44,3 +44,33 @@ sections:
 range:
   - [[11.9, -16.8], [12.6, -18.0], [14.5, -19.2], [16.0, -20.0], [18.4, -19.9], [19.8, -19.3], [22.0, -19.9], [25.5, -19.9],
     [27.8, -19.9], [27.9, -18.6], [27.0, -17.4], [24.0, -17.0], [19.0, -16.9]]
+illustration:
+  build: burrower
+  description: A small, yellowish-brown snake with a dark nape patch, small paired black spots and a wedge-shaped snout.
+  color: '#c0a26c'
+  belly: '#ece6d4'
+  pose: hairpin
+  body: { slenderness: 25, tail: 0.1, tailTip: tapered }
+  head: { shape: shovel, snoutTilt: 0.1 }
+  scales: { rows: 15, gloss: 0.65 }
+  layers:
+    - { type: wash, color: '#a88852', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#806640', part: edge, size: 0.15, opacity: 0.35, head: false }
+    - { type: blotches, color: '#2c241e', count: 32, at: 0.17, width: 0.17, length: 0.3, along: [0.07, 0.92] }
+  headMarks:
+    - { type: collar, color: '#3c3026', x: [0.28, 0.38], y: [0, 0.65] }
+    - { type: collar, color: '#2c241e', x: [0.95, 1.55], y: [0, 0.68] }
+    - { type: lips, color: '#e6dcc0', blur: 0.2 }
+  forms:
+    kalahari:
+      description: A small, yellowish snake with large black spots that join across its back.
+      color: '#ccb068'
+      pose: wave
+      layers:
+        - { type: scaleMarks, color: '#806640', part: edge, size: 0.15, opacity: 0.35, head: false }
+        - { type: blotches, color: '#2c241e', count: 26, at: 0.17, width: 0.38, length: 0.5, stagger: 0.2, along: [0.06, 0.96], irregularity: 0.5 }
+  images:
+    - { view: body, caption: 'Yellowish brown, with a dark nape patch and often two rows of black spots.' }
+    - { view: head, caption: 'A flat, wedge-shaped snout, with a dark bar between the eyes.' }
+    - { view: body, form: kalahari, caption: 'On Kalahari sands the spots are larger and more joined up.' }
+    - { view: scales, caption: 'Small, paired spots on smooth scales, and a whitish belly.' }

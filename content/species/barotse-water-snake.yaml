@@ -43,3 +43,21 @@ sections:
 range:
   - [[21.2, -17.9], [21.4, -19.0], [22.1, -20.0], [23.6, -20.1], [24.3, -19.1], [24.6, -18.3], [25.3, -17.9], [24.9, -17.2],
     [23.3, -17.3], [22.4, -17.9]]
+illustration:
+  build: moderate
+  description: A glossy, plain grey-brown snake with faintly dark-edged scales and a head no darker than its body.
+  color: '#857563'
+  belly: '#cfc2aa'
+  pose: loop
+  body: { slenderness: 33, tail: 0.15, neckRadius: 0.68 }
+  head: { shape: broad, width: 0.86, height: 0.92, eyeSize: 0.88, iris: '#86684a' }
+  scales: { rows: 17, gloss: 0.9, iridescence: 0.1 }
+  layers:
+    - { type: wash, color: '#6c5d4e', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#40362c', part: edge, size: 0.2, opacity: 0.55, head: false }
+  headMarks:
+    - { type: lips, color: '#ab9c84', blur: 0.4 }
+  images:
+    - { view: body, caption: 'An even, glossy grey-brown, without white flecks.' }
+    - { view: head, caption: 'A cat-like pupil, but none of the Herald Snake''s black temples or red lip.' }
+    - { view: scales, caption: 'Dark edges give the polished scales a faint netted look.' }

@@ -61,3 +61,82 @@ range:
     [20.3, -26.9], [21.6, -28.7], [22.8, -30.6], [23.0, -31.7], [21.0, -32.2], [19.9, -31.3], [18.9, -30.7], [17.3, -30.9],
     [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8],
     [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0], [26.0, -17.0], [19.0, -16.8]]
+illustration:
+  build: tree
+  description: A slender, bright green snake with black skin between its keeled scales, a short head and a very large eye.
+  color: '#72a040'
+  belly: '#c0d06c'
+  pose: figureEight
+  body: { slenderness: 46, tail: 0.27 }
+  head: { size: 1.08, height: 1.05, eyeSize: 1.1, iris: '#5f6e34' }
+  scales: { rows: 19, keel: 0.9, oblique: 1, gap: 0.36, skin: '#161a12' }
+  layers:
+    - { type: wash, color: '#4c8034', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#161a12', part: edge, size: 0.17, opacity: 0.7, head: false }
+  headMarks:
+    - { type: lips, color: '#c0d06c', blur: 0.25 }
+    - { type: sutures, color: '#161a12', x: [0.1, 1], y: [0, 1], size: 0.13, opacity: 0.6 }
+  forms:
+    plain:
+      description: A slender, plain leaf-green snake with keeled scales, a short head and a very large eye.
+      pose: alert
+      scales: { gap: 0.05, skin: '#2c4424' }
+      layers:
+        - { type: wash, color: '#54903a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+      headMarks:
+        - { type: lips, color: '#c0d06c', blur: 0.25 }
+    cape:
+      description: A slender black snake with a yellow spot on each scale, yellow lips and belly, and a very large eye.
+      color: '#d4bf3e'
+      belly: '#dccb52'
+      pose: loop
+      head: { iris: '#4a4a2a' }
+      scales: { gap: 0.25 }
+      layers:
+        - { type: wash, color: '#1e1e19', across: [0, 0.62], fadeAcross: 0.2 }
+        - { type: scaleMarks, color: '#d8c640', part: center, size: 0.36, head: false }
+        - { type: scaleMarks, color: '#1e1e19', part: edge, size: 0.16, across: [0.6, 1.3], head: false }
+      headMarks:
+        - { type: cap, color: '#1e1e19', y: [0, 0.68] }
+        - { type: lips, color: '#dccb52', y: [0.76, 1.5] }
+        - { type: sutures, color: '#1e1e19', y: [0.6, 0.97], size: 0.12 }
+    female:
+      description: A slender, plain olive-brown snake with a pale belly, a short head and a very large eye.
+      color: '#7d6d4b'
+      belly: '#cfc4a2'
+      pose: doubleLoop
+      head: { iris: '#66603a' }
+      scales: { gap: 0.1, skin: '#40382a' }
+      layers:
+        - { type: wash, color: '#5e5238', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: speckles, color: '#93835e', density: 0.15, opacity: 0.5, head: false }
+      headMarks:
+        - { type: lips, color: '#d8ceb0', blur: 0.25 }
+    young:
+      description: A thin, twig-grey snake with a brown crown, white lips, a yellow throat and a huge emerald eye.
+      color: '#8d8576'
+      belly: '#cfc6b6'
+      pose: loop
+      seed: 3
+      body: { slenderness: 54 }
+      head: { size: 1.28, eyeSize: 1.18, iris: '#2f9a4c' }
+      scales: { gap: 0.08, skin: '#31404c' }
+      layers:
+        - { type: wash, color: '#574a3c', across: [0, 0.25] }
+        - { type: stipple, color: '#54433a', across: [0.3, 1.3], head: false }
+        - { type: scaleMarks, color: '#a9c4d2', part: tip, size: 0.3, density: 0.25, along: [0.01, 0.35], across: [0, 0.6] }
+      headMarks:
+        - { type: cap, color: '#6a5038' }
+        - { type: lips, color: '#f0ece0', y: [0.8, 1.5] }
+        - { type: throat, color: '#e2c04a', x: [0.95, 2.4], y: [0.8, 1.5], blur: 0.6 }
+  images:
+    - { view: body, caption: 'Males are often green, many with black between the scales.' }
+    - { view: head, caption: 'Go by the head, whatever the colour: short and egg-shaped, with an enormous eye.' }
+    - { view: body, form: female, caption: 'Most females are plain olive, brown or grey.' }
+    - { view: head, form: female, caption: 'A brown female has the same stubby head and huge eye as a green male.' }
+    - { view: body, form: cape, caption: 'In the Cape many males are black and yellow.' }
+    - { view: body, form: plain, caption: 'A plain green male is easily mistaken for a harmless green snake.' }
+    - { view: body, form: young, caption: 'The young are twig-grey, darker along the spine, with a big head.' }
+    - { view: head, form: young, caption: 'Youngsters have an emerald eye, white lips and a yellow throat.' }
+    - { view: inflated, caption: 'A cornered Boomslang puffs up its neck, showing the dark skin. Back away.' }
+    - { view: scales, caption: 'Narrow, keeled scales in slanting rows. The keels make it look rough.' }

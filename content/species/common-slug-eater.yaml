@@ -58,3 +58,24 @@ range:
     [32.0, -25.4], [32.6, -24.0], [32.8, -22.6], [33.8, -21.2], [34.2, -18.2], [33.4, -16.7], [30.8, -16.7], [30.1, -17.8],
     [31.1, -19.5], [31.8, -21.0], [30.6, -22.2], [28.7, -22.7], [26.8, -24.6], [25.7, -26.5], [24.7, -28.6], [24.1, -31.0],
     [21.5, -32.1], [19.8, -32.6], [18.9, -32.0]]
+illustration:
+  build: stout
+  description: A small, chubby snake with a red-brown back, grey flanks, a dashed line along its spine and a tiny head.
+  color: '#928a7e'
+  belly: '#e6dcba'
+  pose: spiral
+  body: { slenderness: 22, tail: 0.14, neckRadius: 0.66 }
+  head: { shape: small, size: 0.95, iris: '#5a3c24' }
+  scales: { rows: 15, gloss: 0.6 }
+  layers:
+    - { type: wash, color: '#8c5836', across: [0, 0.48], fadeAcross: 0.04 }
+    - { type: stipple, color: '#44403c', across: [0.5, 1.08], density: 0.2, opacity: 0.6, head: false }
+    - { type: blotches, color: '#2c221c', count: 60, width: 0.07, length: 0.7, shape: rectangle, irregularity: 0.1 }
+    - { type: stripe, color: '#4a4642', at: 1.04, width: 0.06, opacity: 0.7 }
+  headMarks:
+    - { type: cap, color: '#6c4a32', blur: 0.3, opacity: 0.8 }
+    - { type: lips, color: '#c4b89c', blur: 0.25 }
+  images:
+    - { view: body, caption: 'A red-brown back and grey flanks, often with a dashed line along the spine.' }
+    - { view: head, caption: 'The tiny, blunt head is no wider than the neck.' }
+    - { view: scales, caption: 'Smooth scales, and a cream belly between dark, stippled edges.' }

@@ -45,3 +45,24 @@ range:
   - [[32.3, -25.7], [32.3, -26.7], [32.8, -26.9], [33.3, -26.6], [33.3, -25.6], [32.8, -25.4]]
   - [[34.4, -18.4], [34.2, -19.6], [34.6, -20.6], [34.7, -22.0], [34.9, -23.0], [35.9, -22.9], [35.7, -20.4], [36.8, -18.9],
     [35.6, -17.8]]
+illustration:
+  build: tree
+  description: A thin, yellowish snake with many close-set red-brown blotches and a dark streak through its large eye.
+  color: '#d0b474'
+  belly: '#ece0b4'
+  pose: doubleLoop
+  body: { slenderness: 48, tail: 0.25, neckRadius: 0.56 }
+  head: { shape: broad, size: 1.12, eyeSize: 1.25, iris: '#c8ac64' }
+  scales: { rows: 17, gloss: 0.45 }
+  layers:
+    - { type: bands, color: '#945e38', count: 62, width: 0.6, taper: 0.55, across: [0, 0.78], irregularity: 0.4 }
+    - { type: wash, color: '#945e38', along: [0.65, 1], fadeAlong: 0.3, across: [0, 0.45], opacity: 0.65 }
+    - { type: scaleMarks, color: '#945e38', part: tip, density: 0.25, across: [0.6, 1], head: false }
+  headMarks:
+    - { type: cap, color: '#8a5230', x: [0.02, 1.05], y: [0, 0.55], density: 0.5 }
+    - { type: lips, color: '#ece0b4', blur: 0.15 }
+    - { type: line, color: '#6a3c22', points: [[0.1, 0.6], [0.4, 0.64], [0.95, 0.9]], width: 0.07 }
+  images:
+    - { view: body, caption: 'Close-set, red-brown blotches leave yellow bars across the back.' }
+    - { view: head, caption: 'A brown streak runs through the big, slit-pupilled eye to the jaw.' }
+    - { view: scales, caption: 'Smooth scales barred in yellow and red-brown, above a pale belly.' }

@@ -43,3 +43,23 @@ sections:
 range:
   - [[11.8, -16.8], [12.1, -18.4], [13.9, -19.9], [14.6, -21.4], [14.7, -22.6], [16.1, -23.5], [16.9, -23.3], [16.4, -21.7],
     [15.4, -20.1], [13.9, -18.9], [13.0, -16.8]]
+illustration:
+  build: tree
+  description: A slender, brick-orange snake with pale flecks and ragged dark blotches that weaken towards the tail.
+  color: '#c48e5e'
+  belly: '#e6c8a8'
+  pose: figureEight
+  body: { slenderness: 44, tail: 0.15, neckRadius: 0.55 }
+  head: { shape: broad, size: 1.12, height: 0.88, eyeSize: 1.22, iris: '#c89858' }
+  scales: { rows: 19, gloss: 0.3 }
+  layers:
+    - { type: wash, color: '#b06c40', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: blotches, color: '#7c5032', count: 46, width: 0.8, length: 0.4, irregularity: 0.9, opacity: 0.6 }
+    - { type: blotches, color: '#3c2a20', count: 46, width: 0.8, length: 0.4, irregularity: 0.9, along: [0, 0.55], fadeAlong: 0.4 }
+    - { type: scaleMarks, color: '#eedcc0', part: tip, size: 0.3, density: 0.16, opacity: 0.65, head: false }
+  headMarks:
+    - { type: lips, color: '#e6c8a0', blur: 0.3 }
+  images:
+    - { view: body, caption: 'Ragged dark blotches are strongest in front and weaken towards the tail.' }
+    - { view: head, caption: 'Bulging, slit-pupilled eyes on a broad, flat head.' }
+    - { view: scales, caption: 'Pale flecks are mixed in among the blotches on the smooth back.' }

@@ -44,3 +44,21 @@ range:
   - [[26.2, -17.6], [26.2, -18.9], [27.6, -20.3], [29.0, -21.7], [27.7, -23.2], [27.8, -24.4], [29.7, -24.8], [30.5, -26.1],
     [31.1, -27.2], [31.0, -29.4], [31.7, -29.7], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6],
     [34.0, -15.3], [29.6, -15.0]]
+illustration:
+  build: burrower
+  description: A small, glossy, blue-black snake with pale-centred scales, paired white dots and a flat, yellowish snout.
+  color: '#363438'
+  belly: '#e4e0d4'
+  pose: serpentine
+  body: { slenderness: 26, tail: 0.12, tailTip: tapered }
+  head: { shape: shovel, snoutTilt: 0, eyeSize: 1.1 }
+  scales: { rows: 15, gloss: 0.8, iridescence: 0.15 }
+  layers:
+    - { type: scaleMarks, color: '#868a94', part: center, size: 0.26, opacity: 0.6, head: false }
+    - { type: blotches, color: '#e8e2d2', count: 34, at: 0.2, width: 0.09, length: 0.17, along: [0.03, 0.9], irregularity: 0.1 }
+  headMarks:
+    - { type: cap, color: '#c8ac5c', x: [0, 0.15], y: [0, 1], blur: 0.2 }
+  images:
+    - { view: body, caption: 'Dark and glossy, sometimes with paired white dots. A stiletto snake looks similar.' }
+    - { view: head, caption: 'The flat, sharp-edged snout is often tipped with yellow.' }
+    - { view: scales, caption: 'Each dark scale has a lighter centre. The belly is generally white.' }

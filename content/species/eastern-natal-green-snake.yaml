@@ -56,3 +56,22 @@ range:
   - [[34.2, -18.5], [33.5, -19.8], [32.8, -20.8], [31.4, -21.6], [30.8, -22.6], [30.9, -24.2], [30.9, -25.6], [31.1, -27.2],
     [31.0, -28.6], [30.4, -29.7], [29.9, -30.9], [30.5, -31.4], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7],
     [36.0, -21.0], [35.8, -18.8]]
+illustration:
+  build: tree
+  description: A slender, grass-green snake with yellowish flanks, a yellow belly and large, dark eyes.
+  color: '#6cac3a'
+  belly: '#dcdc6a'
+  pose: doubleLoop
+  body: { slenderness: 52, tail: 0.33 }
+  head: { eyeSize: 0.86, height: 0.86, width: 0.9, iris: '#463820' }
+  scales: { rows: 15, gloss: 0.55 }
+  layers:
+    - { type: wash, color: '#4e9836', across: [0, 0.3], fadeAcross: 0.4, opacity: 0.7 }
+    - { type: wash, color: '#c8d048', across: [0.66, 1], fadeAcross: 0.3, opacity: 0.8 }
+    - { type: stripe, color: '#a8b048', at: 1.06, width: 0.015 }
+  headMarks:
+    - { type: lips, color: '#dcdc6a', blur: 0.3 }
+  images:
+    - { view: body, caption: 'Long-tailed and grass green, washed with yellow low on the sides.' }
+    - { view: head, caption: 'A short head with a large, dark eye. A young Green Mamba can look very similar.' }
+    - { view: scales, caption: 'The smooth scales shade from green to a yellow belly.' }

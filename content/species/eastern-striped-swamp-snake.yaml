@@ -42,3 +42,26 @@ range:
   - [[15.0, -17.0], [15.0, -17.9], [18.0, -18.2], [20.8, -18.6], [22.1, -19.4], [22.4, -20.4], [23.8, -20.3], [24.4, -18.8],
     [26.0, -18.4], [27.6, -18.3], [29.2, -17.2], [30.4, -16.3], [30.4, -15.3], [28.6, -15.6], [26.6, -17.3], [23.5, -17.0],
     [19.0, -17.0]]
+illustration:
+  build: moderate
+  description: A sleek, blackish snake with a light brown stripe on each side, fine black flank lines and a yellow belly.
+  color: '#b09a62'
+  belly: '#e0b440'
+  pose: serpentine
+  body: { slenderness: 28, tail: 0.19, neckRadius: 0.78 }
+  head: { size: 0.9, width: 0.86, eyeSize: 0.9, iris: '#5a4026' }
+  scales: { rows: 19, gloss: 0.85 }
+  layers:
+    - { type: wash, color: '#302e22', across: [0, 0.33], fadeAcross: 0.02 }
+    - { type: stripe, color: '#2c2920', at: 0.6, width: 0.13, irregularity: 0 }
+    - { type: stripe, color: '#24201e', at: 0.77, width: 0.045, irregularity: 0 }
+    - { type: stripe, color: '#24201e', at: 0.88, width: 0.045, irregularity: 0 }
+    - { type: stripe, color: '#24201e', at: 0.98, width: 0.035, irregularity: 0 }
+  headMarks:
+    - { type: cap, color: '#383426', y: [0, 0.8] }
+    - { type: lips, color: '#e2d4a0', y: [0.82, 1.5] }
+    - { type: sutures, color: '#383426', y: [0.78, 0.97], size: 0.12, opacity: 0.7 }
+  images:
+    - { view: body, caption: 'A dark, shiny back with a light brown stripe along each side.' }
+    - { view: head, caption: 'The narrow head merges into the neck. The pupil is round and the throat pale.' }
+    - { view: scales, caption: 'Thin black lines run low on the flank, above a yellow to brick-red belly.' }

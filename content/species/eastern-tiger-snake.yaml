@@ -53,3 +53,30 @@ range:
     [22.6, -29.4], [23.6, -30.4], [25.4, -30.0], [26.5, -28.2], [27.4, -26.6], [29.2, -25.6], [30.6, -25.6], [30.6, -28.6],
     [31.2, -29.8], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0],
     [26.0, -17.0], [19.0, -16.8]]
+illustration:
+  build: tree
+  description: A slender orange snake with black blotches along its back, a broad, unmarked head and large orange eyes.
+  color: '#d68a4c'
+  belly: '#ecc496'
+  pose: meander
+  body: { slenderness: 42, tail: 0.17, neckRadius: 0.56 }
+  head: { shape: broad, size: 1.12, height: 0.92, eyeSize: 1.12, iris: '#d8903c' }
+  scales: { rows: 19, gloss: 0.35 }
+  layers:
+    - { type: wash, color: '#c87640', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: blotches, color: '#26201d', count: 32, width: 1.15, length: 0.42, irregularity: 0.35 }
+  headMarks:
+    - { type: lips, color: '#e8b47c', blur: 0.35 }
+  forms:
+    western:
+      description: A slender, dull orange snake with many small, dark blotches and a mottled look.
+      color: '#cc975c'
+      pose: loop
+      layers:
+        - { type: speckles, color: '#9a6a40', density: 0.2, opacity: 0.7, head: false }
+        - { type: blotches, color: '#382a22', count: 62, width: 0.85, length: 0.45, irregularity: 0.55 }
+  images:
+    - { view: body, caption: 'Orange or salmon, with bold black saddles from the nape to the tail.' }
+    - { view: head, caption: 'The flat head is unmarked, with a large orange eye and a vertical pupil.' }
+    - { view: body, form: western, caption: 'The Western Tiger Snake has more, smaller blotches and looks mottled.' }
+    - { view: scales, caption: 'The black saddles stop short of the plain, paler belly.' }

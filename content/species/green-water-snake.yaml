@@ -57,3 +57,29 @@ range:
     [26.6, -26.4], [28.3, -27.5], [29.0, -28.6], [28.6, -30.6], [27.6, -31.9], [25.4, -33.0], [24.2, -33.8], [24.3, -34.5],
     [26.0, -34.4], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6],
     [34.0, -15.3], [29.6, -15.0], [26.0, -17.0]]
+illustration:
+  build: tree
+  description: A small, slim, plain emerald snake with a white belly, a rounded snout and large, dark eyes.
+  color: '#489e4c'
+  belly: '#e6ead8'
+  pose: meander
+  body: { slenderness: 46, tail: 0.29, neckRadius: 0.68 }
+  head: { size: 0.92, eyeSize: 0.86, height: 0.88, width: 0.9, iris: '#40341e' }
+  scales: { rows: 15, gloss: 0.6 }
+  layers:
+    - { type: wash, color: '#368644', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#1f5a34', part: edge, size: 0.14, opacity: 0.35, head: false }
+  headMarks:
+    - { type: lips, color: '#e6ead8', y: [0.86, 1.5], blur: 0.15 }
+  forms:
+    barred:
+      description: A small emerald snake with a short run of black bars behind its head.
+      pose: serpentine
+      layers:
+        - { type: wash, color: '#368644', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: bands, color: '#1c221c', count: 55, width: 0.3, stagger: 0.2, along: [0.005, 0.17], across: [0, 0.55] }
+  images:
+    - { view: body, caption: 'Small, slim and an even emerald green.' }
+    - { view: head, caption: 'A rounded snout, a big, dark eye and a white chin.' }
+    - { view: body, form: barred, caption: 'The young, and some adults, have a short run of black bars on the neck.' }
+    - { view: scales, caption: 'Smooth green scales above a white belly, which in some is yellow.' }

@@ -59,3 +59,33 @@ range:
     [18.7, -18.1], [20.8, -18.6], [22.0, -20.1], [23.8, -20.2], [24.8, -19.2], [25.4, -20.6], [27.6, -21.4], [28.3, -22.3],
     [26.5, -23.7], [24.4, -25.4], [23.2, -27.2], [23.2, -30.4], [24.0, -32.2], [20.8, -32.5], [19.7, -31.0]]
   - [[12.0, -16.7], [12.1, -17.5], [13.5, -17.6], [13.6, -16.7]]
+illustration:
+  build: moderate
+  description: An olive-grey snake with fine white flecks, a glossy blackish head and an orange-red upper lip.
+  color: '#706850'
+  belly: '#e4dfcc'
+  pose: meander
+  body: { slenderness: 28, tail: 0.14, neckRadius: 0.62 }
+  head: { shape: broad, size: 1.05, iris: '#6a5c40' }
+  scales: { rows: 19, gloss: 0.35 }
+  layers:
+    - { type: wash, color: '#5a523f', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: scaleMarks, color: '#e6e4d6', part: tip, size: 0.15, density: 0.17, along: [0.02, 0.75] }
+  headMarks:
+    - { type: cap, color: '#33342e', x: [0, 1.1], opacity: 0.5, blur: 0.3 }
+    - { type: polygon, color: '#171922', points: [[0.4, 0.4], [0.7, 0.2], [1.25, 0.25], [1.3, 0.8], [0.9, 0.92], [0.4, 0.8]], blur: 0.25 }
+    - { type: lips, color: '#cc5430', y: [0.78, 1], x: [0, 0.88], blur: 0.06 }
+  forms:
+    pale:
+      description: A grey snake with a dark head, blue-black temples and a white upper lip.
+      color: '#6a6a64'
+      headMarks:
+        - { type: cap, color: '#333436', x: [0, 1.1], opacity: 0.5, blur: 0.3 }
+        - { type: polygon, color: '#171922', points: [[0.4, 0.4], [0.7, 0.2], [1.25, 0.25], [1.3, 0.8], [0.9, 0.92], [0.4, 0.8]], blur: 0.25 }
+        - { type: lips, color: '#e6e0cc', y: [0.8, 1], x: [0, 0.88], blur: 0.1 }
+  images:
+    - { view: body, caption: 'Olive or grey, with white flecks and a head darker than the body.' }
+    - { view: head, caption: 'Blue-black temples and, in the south and on the highveld, an orange-red lip.' }
+    - { view: head, form: pale, caption: 'In the north and east the lip is often white. The dark temples remain.' }
+    - { view: headTop, caption: 'A black patch behind each eye is the surest mark from above.' }
+    - { view: scales, caption: 'Dull scales with white flecks, and a pearly white belly.' }

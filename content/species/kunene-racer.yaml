@@ -44,3 +44,26 @@ sections:
   venom: It has no venom. Because of the risk of confusion, any bite from a banded snake here needs a hospital.
 range:
   - [[13.2, -16.9], [13.2, -17.9], [13.8, -18.9], [14.6, -19.2], [15.5, -18.5], [15.7, -17.7], [15.0, -16.9]]
+illustration:
+  build: whip
+  description: A thin grey snake with dark crossbars that fade near the tail, spotted flanks and a yellowish-orange snout.
+  color: '#aca698'
+  belly: '#e8e4d8'
+  pose: alert
+  body: { slenderness: 48, tail: 0.25 }
+  head: { shape: colubrid, size: 1.08, eyeSize: 1.2, iris: '#8a6a38' }
+  scales: { rows: 23, gloss: 0.4 }
+  layers:
+    - { type: wash, color: '#8a8376', across: [0, 0.35], fadeAcross: 0.4, opacity: 0.8 }
+    - { type: bands, color: '#38322e', count: 56, width: 0.38, taper: 0.6, across: [0, 0.62], along: [0, 0.68], fadeAlong: 0.25 }
+    - { type: blotches, color: '#38322e', count: 56, at: 0.74, width: 0.28, length: 0.32, offset: 0.5, along: [0, 0.68], fadeAlong: 0.25 }
+    - { type: blotches, color: '#24201e', count: 56, at: 1.04, width: 0.07, length: 0.28, along: [0, 0.75] }
+  headMarks:
+    - { type: cap, color: '#c8a05c', x: [0, 0.22], y: [0, 1], blur: 0.7, opacity: 0.85 }
+    - { type: lips, color: '#dcb264', blur: 0.2 }
+    - { type: line, color: '#443a32', points: [[0.36, 0.8], [0.38, 1]], width: 0.04 }
+    - { type: line, color: '#443a32', points: [[0.6, 0.72], [0.68, 1]], width: 0.05 }
+  images:
+    - { view: body, caption: 'Dark crossbars weaken towards the long tail. A young Zebra Cobra looks similar.' }
+    - { view: head, caption: 'A yellowish-orange snout and lips, and a fairly large eye with a round pupil.' }
+    - { view: scales, caption: 'Dark marks lie between the bars, and black spots edge the white belly.' }

@@ -45,3 +45,27 @@ range:
     [31.8, -26.8], [32.0, -28.4], [32.7, -28.5], [33.2, -26.8], [32.9, -24.7], [32.2, -23.0], [33.3, -21.0], [33.4, -16.7],
     [31.8, -15.6]]
   - [[24.3, -24.0], [23.7, -25.0], [24.3, -25.9], [25.4, -25.9], [26.0, -25.0], [25.8, -24.1]]
+illustration:
+  build: burrower
+  description: A small, pale grey-brown snake with dark dashes that form thin lines, a dark neck patch and an upturned snout.
+  color: '#ad9c84'
+  belly: '#ece6d8'
+  pose: crescent
+  body: { slenderness: 24, tail: 0.09, tailTip: tapered }
+  head: { shape: shovel, snoutTilt: 0.9 }
+  scales: { rows: 15, gloss: 0.65 }
+  layers:
+    - { type: wash, color: '#988468', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
+    - { type: stripe, color: '#5c4a3a', at: 0.135, width: 0.05, opacity: 0.7, irregularity: 0 }
+    - { type: stripe, color: '#5c4a3a', at: 0.4, width: 0.05, opacity: 0.7, irregularity: 0 }
+    - { type: blotches, color: '#3c2e24', count: 22, at: 0.135, width: 0.11, length: 0.55, shape: rectangle, stagger: 0.3, irregularity: 0 }
+    - { type: blotches, color: '#54443a', count: 22, at: 0.4, width: 0.09, length: 0.5, shape: rectangle, offset: 0.4, stagger: 0.3, irregularity: 0 }
+  headMarks:
+    - { type: collar, color: '#46362a', x: [0.26, 0.38], y: [0, 0.7] }
+    - { type: collar, color: '#46362a', x: [0.58, 0.68], y: [0, 0.55] }
+    - { type: collar, color: '#46362a', x: [0.95, 1.45], y: [0, 0.62] }
+    - { type: lips, color: '#e8dec6', blur: 0.2 }
+  images:
+    - { view: body, caption: 'Dark dashes tend to join into thin lines along the pale back.' }
+    - { view: head, caption: 'A sharp-rimmed snout that tilts upwards, and dark bars over the head.' }
+    - { view: scales, caption: 'Short dark streaks on smooth scales, with white underparts.' }

@@ -46,3 +46,36 @@ range:
     [28.3, -28.3], [29.4, -27.1], [30.0, -26.0], [29.9, -24.6], [29.9, -23.3], [30.8, -23.3], [31.4, -25.0], [31.3, -26.4],
     [30.8, -27.6], [30.7, -29.8], [29.9, -31.0], [28.2, -31.5], [27.4, -32.9], [25.8, -34.3], [22.2, -34.6], [20.0, -35.2]]
   - [[32.6, -17.9], [32.3, -19.0], [32.3, -20.6], [32.9, -21.0], [33.3, -20.0], [33.3, -18.1]]
+illustration:
+  build: moderate
+  description: A small olive-brown snake with rows of dark spots, a pale stripe on each side of its back and a narrow head.
+  color: '#807048'
+  belly: '#94a094'
+  pose: serpentine
+  body: { slenderness: 31, tail: 0.22, neckRadius: 0.72 }
+  head: { width: 0.88, eyeSize: 1.05, iris: '#8a6a34' }
+  scales: { rows: 17, keel: 0.15, gloss: 0.35 }
+  layers:
+    - { type: stripe, color: '#c8ba8a', at: 0.4, width: 0.13, irregularity: 0.05 }
+    - { type: blotches, color: '#2c281e', count: 44, at: 0.18, width: 0.25, length: 0.5, stagger: 0.3 }
+    - { type: blotches, color: '#2c281e', count: 44, at: 0.62, width: 0.2, length: 0.42, offset: 0.5, stagger: 0.3 }
+    - { type: scaleMarks, color: '#dcd8b8', part: edge, size: 0.16, density: 0.15, opacity: 0.8, head: false }
+  headMarks:
+    - { type: lips, color: '#c8c49c', blur: 0.15 }
+    - { type: line, color: '#3a3424', points: [[0.42, 0.64], [0.95, 0.85]], width: 0.05 }
+    - { type: sutures, color: '#3a3424', y: [0.78, 0.97], size: 0.12, opacity: 0.6 }
+  forms:
+    green:
+      description: A small, plain green snake with a narrow head.
+      color: '#648a46'
+      pose: meander
+      layers:
+        - { type: wash, color: '#48763a', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: scaleMarks, color: '#c8dcb0', part: edge, size: 0.14, density: 0.12, opacity: 0.6, head: false }
+      headMarks:
+        - { type: lips, color: '#bccc98', blur: 0.25 }
+  images:
+    - { view: body, caption: 'Rows of dark spots, often with a pale stripe on either side of the back.' }
+    - { view: head, caption: 'A narrow head with a round pupil, and no night adder''s V.' }
+    - { view: body, form: green, caption: 'Some are plain green, and can be taken for a small Boomslang.' }
+    - { view: scales, caption: 'Scattered scales have pale edges. The belly is dull green to bluish grey.' }

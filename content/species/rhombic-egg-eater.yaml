@@ -56,3 +56,42 @@ range:
   - [[11.4, -16.7], [11.7, -18.2], [13.2, -21.0], [14.3, -22.6], [14.7, -25.0], [15.0, -27.2], [16.1, -29.0], [17.5, -31.8],
     [17.3, -32.9], [17.9, -34.7], [20.0, -35.3], [25.9, -34.6], [28.4, -33.3], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8],
     [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0], [26.0, -17.0], [19.0, -16.8]]
+illustration:
+  build: moderate
+  description: A slim, rough-scaled, grey-brown snake with dark squarish blotches, barred flanks and dark Vs on its neck.
+  color: '#a8957a'
+  belly: '#e2dac6'
+  pose: meander
+  body: { slenderness: 42, tail: 0.14, neckRadius: 0.76 }
+  head: { shape: small, size: 1.05, eyeSize: 1.25, pupil: vertical, iris: '#b09a68', mouth: '#1e1b1d' }
+  scales: { rows: 25, keel: 1, gloss: 0.15 }
+  layers:
+    - { type: speckles, color: '#857762', density: 0.25, opacity: 0.6, head: false }
+    - { type: stripe, color: '#cfc4ac', width: 0.3, opacity: 0.7, along: [0.05, 1] }
+    - { type: blotches, color: '#44342a', count: 48, width: 0.52, length: 0.62, along: [0.055, 1], shape: rectangle, irregularity: 0.4 }
+    - { type: bands, color: '#463a30', count: 48, width: 0.3, offset: 0.5, across: [0.36, 0.92], along: [0.05, 1] }
+    - { type: speckles, color: '#6c6050', density: 0.1, across: [0.95, 1.1], head: false }
+  headMarks:
+    - { type: line, color: '#54463a', points: [[0.3, 0], [0.55, 0.42]], width: 0.04 }
+    - { type: line, color: '#4a3c32', points: [[0.56, 0], [0.94, 0.62]], width: 0.055 }
+    - { type: polygon, color: '#2e251f', points: [[0.94, 0], [1.44, 0.66], [1.66, 0.6], [1.24, 0]] }
+    - { type: collar, color: '#44342a', x: [1.75, 2.1], y: [0, 0.6], slant: 0.7 }
+    - { type: lips, color: '#d8ceb6', blur: 0.15 }
+    - { type: sutures, color: '#463a30', y: [0.78, 0.97], size: 0.14, opacity: 0.7 }
+  forms:
+    plain:
+      description: A slim, rough-scaled, plain brown snake with a small, rounded head.
+      color: '#94785a'
+      pose: serpentine
+      layers:
+        - { type: wash, color: '#7a6046', across: [0, 0.25], fadeAcross: 0.4, opacity: 0.7 }
+        - { type: speckles, color: '#a88e6e', density: 0.2, opacity: 0.6, head: false }
+      headMarks:
+        - { type: lips, color: '#d8ceb6', blur: 0.25 }
+  images:
+    - { view: body, caption: 'Slim, with squarish dark blotches down the spine and bars on the flanks.' }
+    - { view: headTop, caption: 'The boldest V is on the neck. A night adder''s V is on the head itself.' }
+    - { view: head, caption: 'A small, bullet-shaped head with a vertical pupil and thin dark Vs.' }
+    - { view: gape, caption: 'It gapes to show a black mouth. So does the deadly Black Mamba, so keep back.' }
+    - { view: body, form: plain, caption: 'A plain brown form occurs, chiefly on the highveld.' }
+    - { view: scales, caption: 'Strong keels make the scales look rough and dull.' }

@@ -44,3 +44,23 @@ range:
   - [[12.1, -16.8], [12.3, -18.4], [13.4, -20.1], [15.1, -22.0], [15.6, -24.0], [16.0, -26.5], [16.3, -28.4], [17.6, -30.9],
     [18.8, -31.0], [19.2, -30.0], [20.9, -29.6], [20.9, -28.1], [19.5, -26.7], [19.4, -23.0], [19.9, -21.4], [19.2, -20.0],
     [17.2, -19.0], [15.2, -18.4], [13.6, -16.8]]
+illustration:
+  build: burrower
+  description: A slim, light brown snake with dark-edged scales, a broad black collar and a flat, angular snout.
+  color: '#bc9462'
+  belly: '#ece6d8'
+  pose: meander
+  body: { slenderness: 37, tail: 0.17, tailTip: tapered, neckRadius: 0.8 }
+  head: { shape: shovel, snoutTilt: 0, eyeSize: 1.2 }
+  scales: { rows: 15, gloss: 0.6 }
+  layers:
+    - { type: scaleMarks, color: '#5c4028', part: edge, size: 0.2, opacity: 0.5, across: [0, 0.85], head: false }
+    - { type: bands, color: '#4a3424', count: 28, width: 0.2, along: [0.07, 0.25], fadeAlong: 0.15, across: [0, 0.55], opacity: 0.5 }
+  headMarks:
+    - { type: collar, color: '#4a3424', x: [0.27, 0.4], y: [0, 0.65] }
+    - { type: lips, color: '#e8dec6', blur: 0.2 }
+    - { type: collar, color: '#24201e', x: [1, 1.9], y: [0, 1.05] }
+  images:
+    - { view: body, caption: 'Slim and light brown, with a broad black collar.' }
+    - { view: head, caption: 'The snout is chisel-like but not turned up. A dark mark crosses the forehead.' }
+    - { view: scales, caption: 'Dark margins on the scales give a stippled look above the white belly.' }

@@ -59,3 +59,30 @@ range:
     [28.4, -32.5], [29.3, -32.7], [31.7, -30.0], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6],
     [34.0, -15.3], [29.6, -15.0], [26.0, -17.0], [22.5, -16.9], [19.0, -16.8]]
   - [[25.0, -33.2], [25.6, -32.5], [27.2, -32.4], [27.8, -33.3], [27.0, -34.1], [25.5, -34.2]]
+illustration:
+  build: python
+  description: A huge, thick, grey-brown snake with dark, black-edged blotches and a dark spearhead on its crown.
+  color: '#ae9a70'
+  belly: '#ded6c0'
+  pose: loop
+  head: { eyeSize: 1.15, iris: '#7c643c' }
+  scales: { rows: 75, iridescence: 0.12 }
+  layers:
+    - { type: wash, color: '#9a947c', across: [0.55, 0.9], opacity: 0.7, head: false }
+    - { type: speckles, color: '#6c5c42', density: 0.18, opacity: 0.8, head: false }
+    - { type: zigzag, color: '#664c2e', count: 13, at: 0.28, width: 0.11, amplitude: 0.09, irregularity: 0.9, outline: '#281f17', outlineWidth: 0.8 }
+    - { type: blotches, color: '#664c2e', count: 19, width: 0.78, length: 0.46, stagger: 0.3, outline: '#201812', outlineWidth: 1, irregularity: 1 }
+    - { type: blotches, color: '#4a3a28', count: 26, at: 0.68, width: 0.26, length: 0.3, outline: '#cfc2a0', outlineWidth: 0.7, irregularity: 0.7 }
+    - { type: mottle, color: '#4c443a', across: [0.88, 1.3], density: 0.1, size: 0.25, opacity: 0.7, head: false }
+  headMarks:
+    - { type: cap, color: '#c4ae84', x: [0, 1.1] }
+    - { type: polygon, color: '#46331f', points: [[0.1, 0], [0.35, 0.27], [0.9, 0.44], [1.25, 0.3], [1.25, 0]] }
+    - { type: polygon, color: '#4e3a26', points: [[0.14, 0.6], [0.4, 0.55], [1.05, 0.66], [1, 0.95], [0.42, 0.7], [0.14, 0.66]] }
+    - { type: polygon, color: '#4e3a26', points: [[0.35, 0.7], [0.46, 0.98], [0.33, 0.98]] }
+    - { type: spot, color: '#2a1e18', at: [0.07, 0.86], size: 0.028 }
+    - { type: spot, color: '#2a1e18', at: [0.125, 0.86], size: 0.028 }
+  images:
+    - { view: body, caption: 'Huge and heavy, with black-edged brown blotches that join up irregularly.' }
+    - { view: headTop, caption: 'A dark spearhead on the crown, framed by pale stripes.' }
+    - { view: head, caption: 'Heat-sensing pits near the tip of the lip, and a dark stripe through the eye.' }
+    - { view: scales, caption: 'Very small, smooth scales, and a narrow, dark-speckled belly.' }

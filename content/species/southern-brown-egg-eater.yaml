@@ -45,3 +45,21 @@ range:
   - [[24.6, -34.3], [24.8, -33.4], [26.2, -32.4], [27.6, -31.6], [28.6, -30.4], [28.8, -28.3], [29.6, -26.8], [29.9, -25.3],
     [30.0, -24.2], [29.5, -23.4], [29.7, -22.4], [31.0, -22.4], [31.2, -23.8], [31.8, -24.8], [31.6, -26.6], [33.2, -27.1],
     [32.9, -28.7], [31.6, -30.0], [28.4, -33.3], [26.0, -34.4]]
+illustration:
+  build: moderate
+  description: A slim, plain reddish-brown snake with rough scales, a yellowish belly and a small, blunt head.
+  color: '#9e7248'
+  belly: '#e4d29a'
+  pose: loop
+  body: { slenderness: 40, tail: 0.19, neckRadius: 0.76 }
+  head: { shape: small, size: 1.02, eyeSize: 1.25, pupil: vertical, iris: '#b88c4c' }
+  scales: { rows: 25, keel: 1, gloss: 0.18, gap: 0.14, skin: '#3a2a20' }
+  layers:
+    - { type: wash, color: '#865a38', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: speckles, color: '#b8864e', density: 0.2, opacity: 0.5, head: false }
+  headMarks:
+    - { type: lips, color: '#dcc08a', blur: 0.3 }
+  images:
+    - { view: body, caption: 'Rust or yellowish brown from end to end, with no markings.' }
+    - { view: head, caption: 'A blunt head, hardly wider than the neck, with a slit pupil.' }
+    - { view: scales, caption: 'Every scale on the back has a strong ridge. The belly is cream or yellowish.' }

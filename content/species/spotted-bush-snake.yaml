@@ -57,3 +57,33 @@ range:
     [24.5, -24.6], [23.6, -27.3], [23.7, -29.9], [25.8, -31.8], [24.6, -33.2], [24.7, -34.4], [26.2, -34.3], [28.4, -33.3],
     [31.7, -30.0], [33.1, -28.5], [33.7, -25.8], [36.0, -24.7], [36.0, -21.0], [37.0, -18.6], [34.0, -15.3], [29.6, -15.0],
     [26.0, -17.0], [19.0, -16.8]]
+illustration:
+  build: tree
+  description: A very slender green snake with black spots and bars on its front half, a bronze tail and an orange eye.
+  color: '#6caa40'
+  belly: '#d8e0a0'
+  pose: alert
+  body: { slenderness: 58, tail: 0.33 }
+  head: { size: 1.05, eyeSize: 0.86, height: 0.82, width: 0.9, iris: '#dc9630' }
+  scales: { rows: 15, gloss: 0.5 }
+  layers:
+    - { type: wash, color: '#4c9668', along: [0, 0.06], fadeAlong: 0.1, across: [0, 0.8], opacity: 0.85 }
+    - { type: wash, color: '#94844e', along: [0.58, 1], fadeAlong: 0.3, opacity: 0.9 }
+    - { type: blotches, color: '#1a1e1a', count: 76, at: 0.18, width: 0.42, length: 0.36, stagger: 0.4, along: [0.01, 0.52], fadeAlong: 0.08, irregularity: 0.55 }
+    - { type: blotches, color: '#1a1e1a', count: 76, at: 0.64, width: 0.22, length: 0.3, offset: 0.5, stagger: 0.4, along: [0.01, 0.48], fadeAlong: 0.08, irregularity: 0.55 }
+    - { type: stripe, color: '#a4ac70', at: 1.06, width: 0.015 }
+  headMarks:
+    - { type: lips, color: '#dce4b4', blur: 0.25 }
+  forms:
+    plain:
+      description: A very slender, unspotted green snake with a blue-green head, an orange eye and an olive tail.
+      pose: loop
+      layers:
+        - { type: wash, color: '#54963c', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+        - { type: wash, color: '#4c9668', along: [0, 0.06], fadeAlong: 0.1, across: [0, 0.8], opacity: 0.85 }
+        - { type: wash, color: '#88884a', along: [0.58, 1], fadeAlong: 0.3, opacity: 0.85 }
+  images:
+    - { view: body, caption: 'Black spots and bars mark the green front half. The rear is plainer and bronze.' }
+    - { view: head, caption: 'A gold or orange iris around a round pupil, in a blue-green head.' }
+    - { view: body, form: plain, caption: 'Some have no spots, and can look very like a young Green Mamba.' }
+    - { view: scales, caption: 'Smooth, black-spotted scales and a greenish-yellow belly.' }

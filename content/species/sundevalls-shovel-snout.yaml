@@ -50,3 +50,26 @@ range:
     [24.1, -29.6], [22.7, -31.6], [21.2, -32.3], [19.6, -31.2], [18.3, -30.1]]
   - [[19.7, -23.6], [19.6, -25.9], [20.8, -26.0], [21.5, -25.0], [21.1, -23.7]]
   - [[25.1, -24.1], [25.2, -25.0], [26.4, -25.0], [26.9, -24.1]]
+illustration:
+  build: burrower
+  description: A small, shiny, grey-brown snake with paired dark spots and a sharp, upturned snout.
+  color: '#a48e72'
+  belly: '#ece6d8'
+  pose: hairpin
+  seed: 1
+  body: { slenderness: 23, tail: 0.1, tailTip: tapered }
+  head: { shape: shovel, snoutTilt: 1 }
+  scales: { rows: 15, gloss: 0.6 }
+  layers:
+    - { type: speckles, color: '#c8b898', density: 0.25, opacity: 0.7, head: false }
+    - { type: scaleMarks, color: '#6a5442', part: edge, size: 0.18, opacity: 0.4, across: [0, 0.8], head: false }
+    - { type: blotches, color: '#38281e', count: 30, at: 0.2, width: 0.28, length: 0.5, stagger: 0.2 }
+  headMarks:
+    - { type: spot, color: '#d4bc8c', at: [0.58, 0], size: 0.26, blur: 0.2 }
+    - { type: collar, color: '#423024', x: [0.26, 0.38], y: [0, 0.7] }
+    - { type: collar, color: '#423024', x: [0.8, 1.35], y: [0, 0.65] }
+    - { type: lips, color: '#e8dec6', blur: 0.2 }
+  images:
+    - { view: body, caption: 'Short and stocky, with rows of dark spots down a finely chequered back.' }
+    - { view: head, caption: 'The snout is a tiny, upturned spade with a sharp edge.' }
+    - { view: scales, caption: 'Smooth, dark-edged scales and a white belly.' }

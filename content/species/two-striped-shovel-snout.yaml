@@ -46,3 +46,23 @@ range:
     [26.2, -28.7], [27.2, -26.9], [29.3, -25.9], [30.6, -25.7], [31.3, -27.0], [32.2, -26.8], [32.4, -24.0], [32.4, -21.2],
     [30.2, -20.1], [27.6, -19.5], [24.2, -19.6], [21.0, -20.5], [18.6, -19.7], [16.8, -18.5]]
   - [[16.7, -27.6], [16.7, -28.9], [17.6, -29.2], [18.5, -28.8], [18.3, -27.6]]
+illustration:
+  build: burrower
+  description: A small, shiny snake with a broken orange stripe between two purplish-brown bands, and an upturned snout.
+  color: '#dcd0bc'
+  belly: '#ece6d8'
+  pose: serpentine
+  body: { slenderness: 25, tail: 0.08, tailTip: tapered }
+  head: { shape: shovel, snoutTilt: 1 }
+  scales: { rows: 15, gloss: 0.75 }
+  layers:
+    - { type: wash, color: '#654238', across: [0, 0.56], fadeAcross: 0.04 }
+    - { type: scaleMarks, color: '#a08678', part: center, size: 0.25, opacity: 0.4, across: [0.3, 0.6], head: false }
+    - { type: blotches, color: '#d48c44', count: 22, width: 0.24, length: 0.8, shape: rectangle, irregularity: 0.35 }
+  headMarks:
+    - { type: cap, color: '#c89458', x: [0, 0.24], blur: 0.2 }
+    - { type: spot, color: '#d09048', at: [0.62, 0], size: 0.2, blur: 0.2 }
+  images:
+    - { view: body, caption: 'A broken orange stripe runs between two purplish-brown bands.' }
+    - { view: head, caption: 'The snout turns up in a hard, angular rim.' }
+    - { view: scales, caption: 'Glossy scales, with white lower sides and belly.' }

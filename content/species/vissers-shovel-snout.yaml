@@ -40,3 +40,23 @@ sections:
 range:
   - [[12.2, -16.8], [12.4, -17.7], [13.1, -18.7], [13.3, -19.9], [14.3, -20.1], [15.0, -19.6], [14.4, -18.6], [13.6, -17.7],
     [13.4, -16.8]]
+illustration:
+  build: burrower
+  description: A slender snake patterned in dark and yellowish brown, with a flat head and a rounded, wedge-like snout.
+  color: '#c4a468'
+  belly: '#e6dec8'
+  pose: loop
+  body: { slenderness: 42, tail: 0.13, tailTip: tapered, neckRadius: 0.8 }
+  head: { shape: shovel, snoutTilt: -0.1, height: 0.85, eyeSize: 1.4 }
+  scales: { rows: 15, gloss: 0.6 }
+  layers:
+    - { type: scaleMarks, color: '#5c4430', part: edge, size: 0.16, opacity: 0.35, across: [0, 0.85], head: false }
+    - { type: blotches, color: '#48321f', count: 38, width: 0.7, length: 0.68, stagger: 0.15, irregularity: 0.6 }
+    - { type: speckles, color: '#5c4430', density: 0.25, across: [0.5, 0.85], head: false }
+  headMarks:
+    - { type: collar, color: '#48321f', x: [0.8, 1.6], y: [0, 0.8], blur: 0.15 }
+    - { type: lips, color: '#e6dec8', blur: 0.2 }
+  images:
+    - { view: body, caption: 'Slender, with dark brown markings that may run together along the spine.' }
+    - { view: head, caption: 'A flat head and wedge-like snout, with large eyes for a shovel-snout.' }
+    - { view: scales, caption: 'Smooth scales in two shades of brown, and a pale belly.' }

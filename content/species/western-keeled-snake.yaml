@@ -41,3 +41,25 @@ sections:
 range:
   - [[11.7, -16.8], [12.3, -18.4], [13.3, -20.0], [14.3, -21.6], [15.0, -23.0], [15.2, -24.9], [16.1, -26.7], [16.8, -27.5],
     [17.9, -27.3], [17.9, -24.8], [16.9, -23.3], [16.9, -20.8], [15.5, -19.3], [14.4, -17.7], [13.5, -16.7]]
+illustration:
+  build: moderate
+  description: A sandy snake with paired grey-brown blotches, a thin neck and a long, flat head with large, high-set eyes.
+  color: '#c8aa80'
+  belly: '#ece6d8'
+  pose: meander
+  body: { slenderness: 33, tail: 0.12, neckRadius: 0.54 }
+  head: { shape: dwarfViper, size: 1.1, width: 0.74, height: 0.85, eyeSize: 1.3, iris: '#c8a870' }
+  scales: { rows: 21, keel: 0.35, gloss: 0.15 }
+  layers:
+    - { type: speckles, color: '#b48c5e', density: 0.25, opacity: 0.6 }
+    - { type: blotches, color: '#86705a', count: 36, at: 0.19, width: 0.34, length: 0.46, stagger: 0.3, outline: '#4e3e30', outlineWidth: 0.5, irregularity: 0.4 }
+    - { type: blotches, color: '#8e765c', count: 36, at: 0.68, width: 0.2, length: 0.3, offset: 0.5, stagger: 0.3 }
+  headMarks:
+    - { type: line, color: '#86705a', points: [[0.52, 0.12], [0.95, 0.34]], width: 0.1, blur: 0.2 }
+    - { type: lips, color: '#e6d8bc', blur: 0.2 }
+    - { type: line, color: '#86705a', points: [[0.42, 0.68], [0.8, 0.95]], width: 0.06, blur: 0.15 }
+  images:
+    - { view: body, caption: 'Blotched like a Horned Adder, but longer and thinner.' }
+    - { view: head, caption: 'Large, slit-pupilled eyes sit high on the head, with no horns above them.' }
+    - { view: headTop, caption: 'A long, adder-like head, covered in small scales, on a thin neck.' }
+    - { view: scales, caption: 'Weakly keeled scales, dark-edged blotches and a white belly.' }

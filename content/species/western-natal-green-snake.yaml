@@ -54,3 +54,23 @@ range:
   - [[20.2, -34.6], [20.3, -33.8], [22.6, -33.3], [25.2, -33.0], [26.6, -32.2], [28.0, -31.2], [29.0, -29.8], [28.9, -28.4],
     [28.8, -27.0], [26.8, -26.7], [26.4, -25.4], [27.6, -24.2], [28.2, -23.2], [29.5, -22.6], [30.8, -22.7], [31.0, -24.3],
     [31.6, -25.8], [31.7, -27.5], [31.5, -28.9], [31.4, -30.2], [28.4, -33.3], [25.9, -34.5], [22.5, -34.6]]
+illustration:
+  build: tree
+  description: A slim green snake that turns turquoise on the head and tail, with a whitish belly and big, dark eyes.
+  color: '#52a04c'
+  belly: '#d8e6c4'
+  pose: figureEight
+  body: { slenderness: 50, tail: 0.31 }
+  head: { eyeSize: 0.86, height: 0.86, width: 0.9, iris: '#382e1e' }
+  scales: { rows: 15, gloss: 0.55, gap: 0.1, skin: '#18201a' }
+  layers:
+    - { type: wash, color: '#408c44', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
+    - { type: wash, color: '#389c98', along: [0.62, 1], fadeAlong: 0.3, opacity: 0.9 }
+    - { type: wash, color: '#3c9888', along: [0, 0.06], fadeAlong: 0.1, across: [0, 0.8], opacity: 0.8 }
+    - { type: scaleMarks, color: '#e0ece0', part: base, size: 0.2, density: 0.12, along: [0.03, 0.5], opacity: 0.8 }
+  headMarks:
+    - { type: lips, color: '#d8e6cc', blur: 0.25 }
+  images:
+    - { view: body, caption: 'Plain green, often turning turquoise on the head and towards the tail.' }
+    - { view: head, caption: 'A blue-green head with a big, dark eye and pale lips.' }
+    - { view: scales, caption: 'Smooth scales, where a Boomslang''s are keeled, and a pale green belly.' }
