@@ -60,15 +60,15 @@ illustration:
   build: cobra
   pose: pile
   description: A large, heavy, purplish-brown cobra with a rather pointed snout.
-  color: '#6a4636'
+  color: '#72523a'
   belly: '#b89a5c'
   body: { slenderness: 29, hood: 3 }
   head: { iris: '#2a1e16', width: 0.95, snoutTilt: 0.2 }
   scales: { rows: 17, gloss: 0.5 }
   layers:
-    - { type: wash, color: '#4c322e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.65 }
+    - { type: wash, color: '#4e382e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.65 }
     - { type: scaleMarks, part: edge, color: '#35231e', size: 0.22, opacity: 0.5, head: false }
-    - { type: mottle, color: '#654430', across: [1, 1.3], density: 0.5, size: 0.5, opacity: 0.7, head: false }
+    - { type: mottle, color: '#654430', across: [1, 1.3], density: 0.5, size: 0.35, opacity: 0.5, head: false }
   headMarks:
     - { type: lips, color: '#9a7850', blur: 0.5, opacity: 0.7 }
     - { type: throat, color: '#3c2a24', x: [2.5, 3.9], blur: 0.3, opacity: 0.85 }
@@ -91,8 +91,8 @@ illustration:
         - { type: collar, color: '#26201d', x: [2.3, 3.4], y: [0, 1.5] }
   images:
     - { view: body, caption: 'Adults are heavy, and plain coppery or purplish brown to nearly black.' }
-    - { view: hood, caption: 'A wide hood. In adults the throat band merges into the brown clouding.' }
+    - { view: hood, caption: 'A wide hood. The dark throat band stands out less as the snake darkens.' }
     - { view: body, form: banded, caption: 'The less common banded form is black with several broad yellow bands.' }
     - { view: hood, form: young, caption: 'Youngsters are yellowish, with dark scale edges and a black collar.' }
-    - { view: head, caption: 'A prominent scale tips the rather pointed snout.' }
+    - { view: head, caption: 'The head is much like that of a Snouted Cobra, so locality is the better guide.' }
     - { view: scales, caption: 'Large, smooth scales, and a yellow belly clouded with brown.' }

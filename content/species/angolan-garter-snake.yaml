@@ -57,26 +57,26 @@ illustration:
   description: A glossy, dark snake with pairs of hairline white bars, and white along its lowest flanks.
   color: '#352e2b'
   belly: '#ebe6d8'
-  body: { slenderness: 30, tailTip: tapered }
+  body: { slenderness: 30, tail: 0.085, tailTip: tapered }
   head: { shape: small, iris: '#241c18' }
   scales: { rows: 13 }
   layers:
-    - { type: bands, color: '#453d39', count: 18, width: 0.18, along: [0.03, 1], outline: '#e2ddce', outlineWidth: 0.65, irregularity: 0.1 }
-    - { type: wash, color: '#ebe6d8', across: [0.78, 1.3], fadeAcross: 0.03 }
+    - { type: bands, color: '#453d39', count: 18, width: 0.18, along: [0.03, 1], outline: '#cfc9ba', outlineWidth: 1.3, irregularity: 0.1 }
+    - { type: wash, color: '#ebe6d8', across: [0.72, 1.3], fadeAcross: 0.03 }
   headMarks:
     - { type: lips, color: '#e6e0d0', blur: 0.15 }
   forms:
     young:
       description: A small, black snake with narrow white bands, white lower sides and a pale head.
       color: '#25211f'
-      pose: crescent
+      pose: hairpin
       head: { size: 1.08 }
       layers:
         - { type: bands, color: '#ebe6d8', count: 18, width: 0.28, taper: 1.3, along: [0.04, 1], irregularity: 0.15 }
-        - { type: wash, color: '#ebe6d8', across: [0.78, 1.3], fadeAcross: 0.03 }
+        - { type: wash, color: '#ebe6d8', across: [0.72, 1.3], fadeAcross: 0.03 }
       headMarks:
         - { type: cap, color: '#d6cfbe', x: [0, 1], y: [0, 1.5] }
-        - { type: polygon, color: '#25211f', points: [[0.35, 0], [0.75, 0.12], [1.05, 0.4], [1.05, 0]] }
+        - { type: polygon, color: '#25211f', points: [[0.3, 0], [0.7, 0.2], [1.05, 0.55], [1.05, 0]] }
   images:
     - { view: body, caption: 'Half-grown snakes show pairs of hairline bars, which fade away with age.' }
     - { view: body, form: young, caption: 'Juveniles have a pale head and sharp white bands across a black back.' }

@@ -67,6 +67,7 @@ illustration:
   description: A very long, slender, grey to olive-brown snake with a long, flat-sided head and a pale belly.
   color: '#7c7a6e'
   belly: '#d3d6ca'
+  body: { hood: 1.9 }
   head: { iris: '#2c2a24', mouth: '#17171c' }
   scales: { oblique: 0.6 }
   layers:
@@ -83,7 +84,7 @@ illustration:
       pose: alert
   images:
     - { view: body, caption: 'Very long and slender. It is gunmetal grey or olive-brown, not black.' }
-    - { view: gape, caption: 'The inside of the mouth is inky black. A gape is a last warning.' }
+    - { view: gape, caption: 'The inside of the mouth is inky black. This gives the snake its name.' }
     - { view: hood, caption: 'When cornered it rears high and spreads a narrow hood.' }
     - { view: head, caption: 'A long, flat-sided, coffin-shaped head with pale lips and a dark eye.' }
     - { view: body, form: olive, caption: 'An olive-brown snake on the move, with its head held off the ground.' }

@@ -56,15 +56,15 @@ illustration:
   build: cobra
   pose: figureEight
   description: A plain, dark olive-grey cobra with one broad black band across its throat.
-  color: '#514e44'
+  color: '#686250'
   belly: '#c2ab84'
   body: { slenderness: 31, hood: 2.6 }
   head: { iris: '#241c16', width: 1.06 }
   scales: { gloss: 0.5 }
   layers:
-    - { type: wash, color: '#3a3934', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.7 }
+    - { type: wash, color: '#4c493e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.7 }
     - { type: speckles, color: '#625c4c', density: 0.12, opacity: 0.6, head: false }
-    - { type: mottle, color: '#57534c', along: [0.25, 1], fadeAlong: 0.15, across: [1, 1.3], density: 0.55, size: 0.6, opacity: 0.75 }
+    - { type: mottle, color: '#57534c', along: [0.25, 1], fadeAlong: 0.15, across: [1, 1.3], density: 0.55, size: 0.35, opacity: 0.55 }
   headMarks:
     - { type: cap, color: '#2f2c29', x: [0, 3.6], y: [0, 0.95], blur: 0.5, opacity: 0.8 }
     - { type: throat, color: '#211e1d', x: [1.6, 4.1], y: [0.8, 1.5] }

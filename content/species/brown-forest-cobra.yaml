@@ -69,14 +69,15 @@ illustration:
   scales: { rows: 19, gloss: 1 }
   layers:
     - { type: wash, color: '#5e4424', along: [0.35, 1], fadeAlong: 0.35, opacity: 0.85 }
-    - { type: speckles, color: '#2a211a', density: 0.2, head: false }
+    - { type: scaleMarks, part: tip, color: '#2a211a', density: 0.55, size: 0.35, head: false }
+    - { type: speckles, color: '#2a211a', density: 0.08, head: false }
     - { type: speckles, color: '#2a211a', density: 0.4, along: [0.35, 1], fadeAlong: 0.25 }
     - { type: wash, color: '#1f1c1c', along: [0.62, 1], fadeAlong: 0.3 }
     - { type: speckles, color: '#3c2e22', density: 0.2, across: [1, 1.3], head: false }
   headMarks:
     - { type: cap, color: '#7e5c2e', y: [0, 0.6], blur: 0.5, opacity: 0.8 }
-    - { type: lips, color: '#e8dab0', y: [0.74, 1.1], blur: 0.2 }
-    - { type: sutures, color: '#211c19', y: [0.68, 1.15], size: 0.35 }
+    - { type: lips, color: '#dcca98', y: [0.76, 1.1], blur: 0.2 }
+    - { type: sutures, color: '#211c19', y: [0.76, 1.02], size: 0.2 }
   images:
     - { view: body, caption: 'Flecked yellow-brown in front, darkening to a gleaming black tail.' }
     - { view: hood, caption: 'It rears high with a long, narrow hood and a speckled yellow throat.' }

@@ -79,11 +79,11 @@ illustration:
         - { type: mottle, color: '#7c4820', density: 0.22, size: 0.35, opacity: 0.8 }
     copper:
       description: A glossy, copper-brown snake with a broad head.
-      color: '#a3612f'
+      color: '#a36c36'
       belly: '#c48c48'
       pose: loop
       layers:
-        - { type: wash, color: '#844822', across: [0, 0.35], fadeAcross: 0.6, opacity: 0.6 }
+        - { type: wash, color: '#845228', across: [0, 0.35], fadeAcross: 0.6, opacity: 0.6 }
         - { type: speckles, color: '#c9903e', density: 0.08 }
     dark:
       description: A glossy, dark mahogany-brown snake with a broad head.
@@ -105,6 +105,7 @@ illustration:
     - { view: body, caption: 'The plain form is butter yellow to golden, and shiny.' }
     - { view: hood, caption: 'It stands its ground with a broad hood. Adults have no throat band.' }
     - { view: body, form: speckled, caption: 'The speckled form, common in the Western Cape, is flecked with reddish brown.' }
+    - { view: hood, form: speckled, caption: 'The flecks of the speckled form carry on over the hood and throat.' }
     - { view: body, form: copper, caption: 'Copper-brown snakes are easily taken for a Mole Snake when the hood is down.' }
     - { view: body, form: dark, caption: 'The dark form is mahogany to almost black.' }
     - { view: hood, form: young, caption: 'The young have a wide, dark brown band across the throat.' }

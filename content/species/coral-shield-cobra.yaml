@@ -79,11 +79,11 @@ illustration:
       description: A stout, dirty pinkish-grey snake with faint bands and a black head.
       color: '#b5a08c'
       belly: '#e0d6c4'
-      pose: spiral
+      pose: hairpin
       scales: { rows: 21 }
       layers:
         - { type: scaleMarks, part: edge, color: '#7a6656', size: 0.25, opacity: 0.6 }
-        - { type: bands, color: '#62503f', count: 27, width: 0.3, along: [0.08, 1], opacity: 0.35 }
+        - { type: bands, color: '#62503f', count: 27, width: 0.3, along: [0.08, 1], opacity: 0.55 }
       headMarks:
         - { type: cap, color: '#24201e', x: [0, 1.9], y: [0, 1.5], blur: 0.2 }
   images:

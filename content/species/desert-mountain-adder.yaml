@@ -56,7 +56,7 @@ range:
      [16.0, -27.6]]
 illustration:
   build: dwarfAdder
-  pose: sidewind
+  pose: hairpin
   seed: 2
   description: A small, fairly slim, ash-grey adder with dark crossbars flanked by white spots, and a plain, hornless head.
   color: '#9d958c'
@@ -67,13 +67,13 @@ illustration:
     - { type: speckles, color: '#b39c88', density: 0.22 }
     - { type: speckles, color: '#7c756e', density: 0.15 }
     - { type: bands, color: '#96714f', count: 26, width: 0.4, across: [0, 0.78] }
-    - { type: blotches, shape: rectangle, color: '#3a322d', count: 26, width: 0.5, length: 0.38 }
-    - { type: blotches, color: '#ebe6da', count: 26, at: 0.35, width: 0.18, length: 0.36 }
+    - { type: blotches, shape: rectangle, color: '#3a322d', count: 26, width: 0.42, length: 0.42 }
+    - { type: blotches, color: '#ebe6da', count: 26, at: 0.31, width: 0.19, length: 0.42 }
     - { type: mottle, color: '#6c6762', across: [0.95, 1.3], density: 0.4, size: 0.3, opacity: 0.7, head: false }
   headMarks:
     - { type: line, color: '#74675c', points: [[0.42, 0.66], [0.72, 0.96]], width: 0.09, opacity: 0.6 }
     - { type: lips, color: '#dcd6ca', density: 0.4 }
   images:
     - { view: body, caption: 'Each crossbar has a dark centre, with a white spot and a brown patch on either side.' }
-    - { view: head, caption: 'An almost unmarked head, with a ridge over the eye instead of a horn.' }
+    - { view: head, caption: 'An almost unmarked grey head, with no horn over the eye.' }
     - { view: scales, caption: 'White spots flank the dark bars. The belly is mottled grey.' }

@@ -68,7 +68,7 @@ illustration:
   scales: { rows: 39, keel: 0.7 }
   layers:
     - { type: wash, color: '#553a2a', across: [0, 0.36], fadeAcross: 0.05 }
-    - { type: blotches, shape: diamond, color: '#b39488', count: 11, at: 0.56, width: 0.8, length: 1.05, offset: 0.5, irregularity: 0.05 }
+    - { type: blotches, shape: diamond, color: '#ad9484', count: 11, at: 0.56, width: 0.8, length: 1.05, offset: 0.5, irregularity: 0.05 }
     - { type: blotches, shape: triangle, color: '#4d2f26', count: 11, at: 0.7, width: 0.5, length: 0.8, outline: '#dcc9a4', outlineWidth: 0.6, irregularity: 0.05 }
     - { type: blotches, shape: diamond, color: '#7d6448', count: 11, at: 0.62, width: 0.3, length: 0.3, offset: 0.5, irregularity: 0.05 }
     - { type: stripe, color: '#8c7a7c', width: 0.3 }
@@ -78,7 +78,7 @@ illustration:
   headMarks:
     - { type: cap, color: '#d6c39a', x: [0, 1.12], y: [0, 1.5] }
     - { type: line, color: '#5a4028', points: [[0.14, 0], [1.1, 0]], width: 0.028 }
-    - { type: polygon, color: '#38241b', points: [[0.37, 0.6], [0.92, 0.72], [0.92, 1], [0.54, 1]] }
+    - { type: polygon, color: '#38241b', points: [[0.37, 0.6], [0.62, 0.62], [0.9, 1], [0.52, 1]] }
     - { type: polygon, color: '#38241b', points: [[0.34, 0.64], [0.41, 1], [0.27, 1]] }
     - { type: spot, color: '#38241b', at: [0.86, 0.28], size: 0.05 }
   images:

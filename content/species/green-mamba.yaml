@@ -59,7 +59,7 @@ range:
      [33.6, -24.7], [34.6, -24.1], [34.7, -22.6], [34.2, -21.8], [32.9, -21.7], [32.4, -20.6], [32.55, -19.3]]
 illustration:
   build: mamba
-  pose: loop
+  pose: pile
   description: A long, slender, plain emerald-green snake with a narrow, flat-sided head and a pale green belly.
   color: '#529c3a'
   belly: '#b9d474'

@@ -59,11 +59,11 @@ illustration:
   description: A shiny, grey-black snake with pairs of thin white rings and a small, blunt head.
   color: '#2c2c2f'
   belly: '#8f9398'
-  body: { slenderness: 29, tailTip: tapered }
+  body: { slenderness: 29, tail: 0.085, tailTip: tapered }
   head: { shape: small, size: 0.95, iris: '#241c18' }
   scales: { rows: 13 }
   layers:
-    - { type: bands, color: '#4c4d51', count: 19, width: 0.38, along: [0.03, 1], outline: '#dedbd2', outlineWidth: 0.8, irregularity: 0.1 }
+    - { type: bands, color: '#4c4d51', count: 19, width: 0.32, along: [0.03, 1], outline: '#cfccc4', outlineWidth: 1.6, irregularity: 0.1 }
   headMarks:
     - { type: cap, color: '#4c4d51', x: [0, 0.9], blur: 0.4 }
     - { type: lips, color: '#9a9c9c', blur: 0.4 }
@@ -77,7 +77,7 @@ illustration:
         - { type: bands, color: '#d3d2cc', count: 19, width: 0.48, along: [0.03, 1], irregularity: 0.1 }
       headMarks:
         - { type: cap, color: '#bab9b2', x: [0, 1], y: [0, 1.5] }
-        - { type: polygon, color: '#242224', points: [[0.4, 0], [0.75, 0.12], [1.05, 0.45], [1.05, 0]] }
+        - { type: polygon, color: '#242224', points: [[0.3, 0], [0.7, 0.22], [1.05, 0.55], [1.05, 0]] }
   images:
     - { view: body, caption: 'In adults only the edges of the pale bands survive, as pairs of thin white rings.' }
     - { view: body, form: young, caption: 'On the young, black and pale bands are about equally wide.' }

@@ -54,7 +54,7 @@ range:
      [34.5, -21.0], [33.8, -20.7], [33.7, -19.8], [34.1, -19.0], [34.5, -18.3]]
 illustration:
   build: dwarfAdder
-  pose: wave
+  pose: crescent
   description: A grey-brown viper with three rows of blackish blotches, a broken yellowish line on each side and a chevroned head.
   color: '#8b7d6a'
   belly: '#dcd6c6'
@@ -69,7 +69,7 @@ illustration:
     - { type: mottle, color: '#2f2a26', across: [1, 1.3], density: 0.25, size: 0.3, head: false }
     - { type: wash, color: '#dc9c38', along: [0.86, 1], across: [0.8, 1.3], fadeAcross: 0.1 }
   headMarks:
-    - { type: cap, color: '#b3a488', y: [0, 1.05], x: [0, 1] }
+    - { type: cap, color: '#a5957a', y: [0, 1.05], x: [0, 1] }
     - { type: line, color: '#2a231f', points: [[0.08, 0], [0.2, 0.5], [0.2, 1.1]], width: 0.07 }
     - { type: line, color: '#2a231f', points: [[0.28, 0], [0.42, 0.5], [0.68, 1.05]], width: 0.09 }
     - { type: line, color: '#2a231f', points: [[0.58, 0], [0.82, 0.4], [1, 0.7]], width: 0.12 }

@@ -58,7 +58,8 @@ range:
      [25.4, -22.2], [25.2, -21.0], [23.6, -21.5], [21.0, -21.0], [18.5, -20.6], [16.2, -20.6], [15.5, -19.7]]
 illustration:
   build: cobra
-  pose: meander
+  pose: pile
+  seed: 3
   description: An olive-brown cobra with black-edged scales and a salmon-pink throat crossed by ragged black bars.
   color: '#857558'
   belly: '#dea688'
@@ -71,17 +72,17 @@ illustration:
     - { type: speckles, color: '#5c463a', across: [1, 1.3], density: 0.08, opacity: 0.7, head: false }
   headMarks:
     - { type: lips, color: '#cfae8c', blur: 0.3 }
-    - { type: sutures, color: '#24201c', size: 0.3, y: [0.72, 1.1] }
-    - { type: polygon, color: '#24201e', points: [[1.8, 1.5], [1.75, 1.15], [1.95, 1.05], [2, 1.5]], density: 0.85 }
-    - { type: throat, color: '#24201e', x: [2.35, 3], slant: 0.2, density: 0.94 }
-    - { type: throat, color: '#24201e', x: [3.45, 3.7], density: 0.8 }
-    - { type: throat, color: '#24201e', x: [4.05, 4.25], density: 0.6 }
-    - { type: spot, color: '#24201e', at: [4.7, 1.2], size: 0.2 }
+    - { type: sutures, color: '#24201c', size: 0.17, y: [0.72, 1], opacity: 0.85 }
+    - { type: throat, color: '#dca486', x: [1.1, 4.8], y: [1.03, 1.5], blur: 0.4, opacity: 0.85 }
+    - { type: polygon, color: '#24201e', points: [[1.88, 1.36], [1.72, 1.15], [1.85, 1], [2.02, 1.1], [2, 1.34]] }
+    - { type: polygon, color: '#24201e', points: [[2.45, 1.5], [2.52, 1.3], [2.35, 1.15], [2.45, 0.95], [3, 0.95], [2.9, 1.15], [3.08, 1.32], [3, 1.5]] }
+    - { type: polygon, color: '#24201e', points: [[3.45, 1.5], [3.35, 1.25], [3.45, 0.98], [3.68, 1.05], [3.6, 1.3], [3.7, 1.5]] }
+    - { type: line, color: '#24201e', points: [[4.05, 1.05], [4.12, 1.36]], width: 0.16 }
+    - { type: spot, color: '#24201e', at: [4.6, 1.45], size: 0.16 }
   forms:
     grey:
-      description: A slate-grey cobra with black-edged scales and a barred, yellowish throat.
+      description: A slate-grey cobra with black-edged scales and a barred, pinkish throat.
       color: '#84857c'
-      belly: '#dcc294'
       pose: figureEight
       layers:
         - { type: scaleMarks, part: edge, color: '#28221d', size: 0.2, opacity: 0.6, head: false }

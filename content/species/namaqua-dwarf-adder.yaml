@@ -57,7 +57,7 @@ illustration:
   pose: crescent
   seed: 4
   description: A tiny, plump, peppered grey-beige adder with three rows of rounded dark blotches and no horns.
-  color: '#b5a892'
+  color: '#c4b092'
   belly: '#ddd6c6'
   body: { slenderness: 13 }
   head: { size: 1.05, eyeSize: 1.08, iris: '#bfae8a' }
@@ -69,12 +69,12 @@ illustration:
     - { type: blotches, color: '#5a4c40', count: 22, at: 0.56, width: 0.28, length: 0.5, offset: 0.5, irregularity: 0.45 }
     - { type: blotches, color: '#c2b296', count: 22, at: 0.56, width: 0.1, length: 0.2, offset: 0.5, irregularity: 0.45 }
     - { type: speckles, color: '#6c5e50', density: 0.1, across: [0, 1.3] }
-    - { type: stipple, color: '#4c4238', density: 0.35, across: [0, 1.3], opacity: 0.7 }
+    - { type: stipple, color: '#4c4238', density: 0.25, across: [0, 1.3], opacity: 0.55 }
     - { type: wash, color: '#3a322c', along: [0.96, 1], across: [0, 1.3] }
   headMarks:
     - { type: spot, color: '#5a4c40', at: [0.78, 0.24], size: 0.14, density: 0.7 }
     - { type: line, color: '#5a4c40', points: [[0.42, 0.68], [0.7, 0.96]], width: 0.08, density: 0.7 }
   images:
     - { view: body, caption: 'Tiny and peppered, with three rows of rounded, pale-centred blotches.' }
-    - { view: head, caption: 'The eyes face sideways from under a low brow, with no true horn.' }
+    - { view: head, caption: 'The eyes are on the sides of the head, and there is no true horn.' }
     - { view: scales, caption: 'Both the back and the belly are speckled like coarse sand.' }

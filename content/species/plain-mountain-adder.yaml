@@ -61,7 +61,7 @@ illustration:
   head: { iris: '#a48c60', height: 1.06, width: 0.95 }
   layers:
     - { type: wash, color: '#79623f', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.5 }
-    - { type: blotches, color: '#54412c', count: 21, at: 0.2, width: 0.26, length: 0.45, opacity: 0.24, blur: 0.3 }
+    - { type: blotches, color: '#54412c', count: 21, at: 0.2, width: 0.26, length: 0.45, opacity: 0.45, blur: 0.15 }
     - { type: speckles, color: '#a5916e', density: 0.18, opacity: 0.7 }
     - { type: stipple, color: '#5c4a34', density: 0.2, opacity: 0.5 }
     - { type: mottle, color: '#7c7262', across: [1, 1.3], density: 0.3, size: 0.35, opacity: 0.6, head: false }
@@ -70,5 +70,5 @@ illustration:
     - { type: line, color: '#65503a', points: [[0.42, 0.66], [0.74, 0.95]], width: 0.09, opacity: 0.35, blur: 0.3 }
   images:
     - { view: body, caption: 'Short, fat and drab brown, with blotches so faint that it looks unmarked.' }
-    - { view: head, caption: 'A plain, wide head with a slit pupil and a slight brow, but no horns.' }
+    - { view: head, caption: 'A plain, wide head with a slit pupil and no obvious horns.' }
     - { view: scales, caption: 'Rough, dull brown scales, and dusky smudges on the belly.' }

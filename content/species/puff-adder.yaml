@@ -68,8 +68,8 @@ illustration:
   layers:
     - { type: mottle, color: '#6f5636', density: 0.4, size: 0.3, opacity: 0.55 }
     - { type: speckles, color: '#d8c590', density: 0.16, across: [0.45, 1] }
-    - { type: chevrons, color: '#2c2118', count: 18, width: 0.36, slant: 1.6, across: [0, 0.52], along: [0, 0.8], irregularity: 0.2 }
-    - { type: chevrons, color: '#ead9a2', count: 18, width: 0.18, slant: 1.6, offset: 0.27, across: [0, 0.54], along: [0, 0.81], irregularity: 0.2 }
+    - { type: chevrons, color: '#2c2118', count: 18, width: 0.36, slant: 1.6, across: [0, 0.52], along: [0, 0.84], irregularity: 0.2 }
+    - { type: chevrons, color: '#ead9a2', count: 18, width: 0.18, slant: 1.6, offset: 0.27, across: [0, 0.54], along: [0, 0.85], irregularity: 0.2 }
     - { type: blotches, color: '#30241a', count: 18, at: 0.76, width: 0.22, length: 0.4, outline: '#e2d3a4', irregularity: 0.5 }
     - { type: bands, color: '#2c2118', count: 26, width: 0.45, along: [0.8, 1], outline: '#e2cf94', outlineWidth: 0.7 }
     - { type: speckles, color: '#4a3826', density: 0.08, opacity: 0.6 }
@@ -80,6 +80,8 @@ illustration:
     - { type: polygon, color: '#3a2b1d', points: [[0.42, 0.55], [0.6, 0.52], [0.9, 0.85], [0.82, 1], [0.6, 1]], outline: '#e6d8ae' }
     - { type: polygon, color: '#3a2b1d', points: [[0.3, 0.65], [0.38, 0.65], [0.42, 1], [0.24, 1]], outline: '#e6d8ae' }
     - { type: cap, color: '#a4875a', x: [0.1, 1.05], y: [0, 0.4], density: 0.15, opacity: 0.7 }
+    - { type: polygon, color: '#3a2b1d', points: [[0.6, 0.3], [0.88, 0.42], [1, 0.14], [0.84, 0.2]], density: 0.8 }
+    - { type: polygon, color: '#45331f', points: [[0.42, 0], [0.44, 0.22], [0.62, 0.12], [0.8, 0]], density: 0.7 }
     - { type: line, color: '#e6d8ae', points: [[0.37, 0], [0.35, 0.45]], width: 0.035 }
   forms:
     yellow:
@@ -88,18 +90,24 @@ illustration:
       pose: hairpin
       layers:
         - { type: speckles, color: '#3a2e1c', density: 0.25 }
-        - { type: chevrons, color: '#211c17', count: 18, width: 0.58, slant: 1.6, across: [0, 0.54], along: [0, 0.8], irregularity: 0.2 }
-        - { type: chevrons, color: '#ebcb4e', count: 18, width: 0.22, slant: 1.6, offset: 0.38, across: [0, 0.56], along: [0, 0.81], irregularity: 0.2 }
+        - { type: chevrons, color: '#211c17', count: 18, width: 0.58, slant: 1.6, across: [0, 0.54], along: [0, 0.84], irregularity: 0.2 }
+        - { type: chevrons, color: '#ebcb4e', count: 18, width: 0.22, slant: 1.6, offset: 0.38, across: [0, 0.56], along: [0, 0.85], irregularity: 0.2 }
         - { type: blotches, color: '#211c17', count: 18, at: 0.76, width: 0.28, length: 0.5, outline: '#ebd574', irregularity: 0.5 }
         - { type: bands, color: '#211c17', count: 26, width: 0.5, along: [0.8, 1], outline: '#ebcb4e', outlineWidth: 0.7 }
+      headMarks:
+        - { type: polygon, color: '#2e261c', points: [[0.1, 0], [0.12, 0.35], [0.4, 0.3], [0.9, 0.45], [1.1, 0]], outline: '#ebcb4e' }
+        - { type: cap, color: '#cba535', x: [0.1, 1.05], y: [0, 0.4], density: 0.2 }
+        - { type: polygon, color: '#211c17', points: [[0.42, 0.55], [0.6, 0.52], [0.9, 0.85], [0.82, 1], [0.6, 1]], outline: '#ebd574' }
+        - { type: polygon, color: '#211c17', points: [[0.3, 0.65], [0.38, 0.65], [0.42, 1], [0.24, 1]], outline: '#ebd574' }
+        - { type: line, color: '#ebd574', points: [[0.37, 0], [0.35, 0.45]], width: 0.035 }
     pale:
       description: A very thick, dusty grey-buff snake with faded brown chevrons.
       color: '#b9a68a'
       pose: crescent
       layers:
         - { type: speckles, color: '#927c60', density: 0.25 }
-        - { type: chevrons, color: '#66503c', count: 18, width: 0.3, slant: 1.6, across: [0, 0.52], along: [0, 0.8] }
-        - { type: chevrons, color: '#e8ddc4', count: 18, width: 0.16, slant: 1.6, offset: 0.23, across: [0, 0.54], along: [0, 0.81] }
+        - { type: chevrons, color: '#66503c', count: 18, width: 0.3, slant: 1.6, across: [0, 0.52], along: [0, 0.84] }
+        - { type: chevrons, color: '#e8ddc4', count: 18, width: 0.16, slant: 1.6, offset: 0.23, across: [0, 0.54], along: [0, 0.85] }
         - { type: blotches, color: '#75604a', count: 18, at: 0.76, width: 0.2, length: 0.36, outline: '#e2d8c0', irregularity: 0.5 }
         - { type: bands, color: '#66503c', count: 26, width: 0.4, along: [0.8, 1], outline: '#e8ddc4', outlineWidth: 0.7 }
       headMarks:

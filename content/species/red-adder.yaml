@@ -58,14 +58,14 @@ illustration:
   pose: crescent
   seed: 5
   description: A small, thickset, rusty red adder with only a shadow of paired blotches.
-  color: '#a85c3a'
+  color: '#a66644'
   belly: '#d6c0aa'
-  head: { horns: stub, iris: '#b87c50' }
+  head: { iris: '#b87c50' }
   layers:
-    - { type: speckles, color: '#8a482e', density: 0.22 }
+    - { type: speckles, color: '#8a5236', density: 0.22 }
     - { type: speckles, color: '#c47e56', density: 0.15 }
-    - { type: blotches, color: '#5e2f20', count: 23, at: 0.21, width: 0.26, length: 0.44, stagger: 0.1, opacity: 0.45 }
-    - { type: blotches, color: '#5e2f20', count: 23, at: 0.68, width: 0.17, length: 0.3, opacity: 0.35 }
+    - { type: blotches, color: '#5e2f20', count: 23, at: 0.21, width: 0.26, length: 0.44, stagger: 0.1, opacity: 0.65 }
+    - { type: blotches, color: '#5e2f20', count: 23, at: 0.68, width: 0.17, length: 0.3, opacity: 0.5 }
     - { type: stipple, color: '#7c5a48', across: [0.85, 1.3], density: 0.3 }
   headMarks:
     - { type: line, color: '#703824', points: [[0.42, 0.66], [0.74, 0.95]], width: 0.09, opacity: 0.5 }
@@ -75,12 +75,13 @@ illustration:
       description: A small, thickset, grey-brown adder with clear pairs of dark blotches.
       color: '#927c6a'
       pose: hairpin
+      head: { horns: stub }
       layers:
-        - { type: speckles, color: '#a8704e', density: 0.2 }
+        - { type: speckles, color: '#94694c', density: 0.2 }
         - { type: blotches, color: '#3c2a22', count: 23, at: 0.21, width: 0.28, length: 0.48, stagger: 0.1, outline: '#c2ac94', outlineWidth: 0.5 }
         - { type: blotches, color: '#4c382c', count: 23, at: 0.68, width: 0.18, length: 0.32 }
   images:
     - { view: body, caption: 'Cederberg snakes are rusty red, with only a shadow of a pattern.' }
-    - { view: head, caption: 'The horns are no more than small bumps over the eyes.' }
+    - { view: head, caption: 'A rusty, triangular head. Horns are tiny or, as here, missing.' }
     - { view: body, form: karoo, caption: 'In the Karoo many are grey-brown, with clear pairs of dark blotches.' }
     - { view: scales, caption: 'Rough, brick-red scales above a paler, peppered belly.' }

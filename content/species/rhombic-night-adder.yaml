@@ -59,9 +59,10 @@ range:
      [25.8, -24.6], [27.2, -22.8], [28.1, -21.7], [26.8, -20.3], [25.4, -19.2], [23.5, -20.1], [20.1, -19.4]]
 illustration:
   build: stout
-  pose: crescent
+  pose: hairpin
+  seed: 2
   description: A stout, grey-brown snake with dark, pale-edged diamonds down its back and a dark V on its head.
-  color: '#9a8b72'
+  color: '#9c8870'
   belly: '#dcd4c2'
   body: { slenderness: 21, tail: 0.1 }
   head: { shape: nightAdder, iris: '#7a6240' }
@@ -72,15 +73,15 @@ illustration:
   headMarks:
     - { type: polygon, color: '#2c2119', points: [[0.36, 0], [1.12, 0.56], [1.2, 0.34], [0.74, 0]], outline: '#d2c6aa', outlineWidth: 0.6 }
     - { type: line, color: '#4c3c2c', points: [[0.42, 0.65], [0.8, 0.92]], width: 0.045, opacity: 0.8 }
-    - { type: sutures, color: '#4c3c2c', size: 0.2, opacity: 0.7 }
+    - { type: sutures, color: '#4c3c2c', size: 0.15, opacity: 0.5, y: [0.8, 1] }
   forms:
     faint:
       description: A stout, olive snake with only weak diamonds and a dark V on its head.
-      color: '#7f7a56'
+      color: '#857a5a'
       pose: coil
       layers:
-        - { type: blotches, shape: diamond, color: '#4a442c', count: 23, width: 0.66, length: 0.7, along: [0.04, 1], opacity: 0.4 }
-        - { type: speckles, color: '#666040', density: 0.15 }
+        - { type: blotches, shape: diamond, color: '#4a442c', count: 23, width: 0.66, length: 0.7, along: [0.04, 1], opacity: 0.6 }
+        - { type: speckles, color: '#6e6446', density: 0.15 }
   images:
     - { view: body, caption: 'A row of dark, pale-edged diamonds runs down the back.' }
     - { view: headTop, caption: 'A single, bold V on the head points forward between the eyes.' }

@@ -72,6 +72,7 @@ illustration:
     - { type: mottle, color: '#5c4830', across: [1, 1.3], density: 0.28, size: 0.35, opacity: 0.8, head: false }
   headMarks:
     - { type: lips, color: '#c9b478', blur: 0.4 }
+    - { type: throat, color: '#d6c07c', x: [1, 4.6], y: [1.05, 1.5], blur: 0.5, opacity: 0.65 }
     - { type: throat, color: '#3a2e26', x: [2.5, 3.6] }
   forms:
     banded:
@@ -79,7 +80,7 @@ illustration:
       color: '#28282d'
       pose: meander
       layers:
-        - { type: bands, color: '#d6c080', count: 10, width: 0.33, along: [0.1, 1], across: [0, 1.3] }
+        - { type: bands, color: '#d6c080', count: 11, width: 0.33, along: [0.08, 1], across: [0, 1.3] }
         - { type: speckles, color: '#3c362e', density: 0.06 }
         - { type: mottle, color: '#3c342c', across: [1, 1.3], density: 0.3, size: 0.35, head: false }
     dark:
@@ -93,6 +94,7 @@ illustration:
     - { view: body, caption: 'Big and thickset. The plain form is usually yellowish grey or brown.' }
     - { view: hood, caption: 'A very broad hood, with one dark band across a mottled yellow throat.' }
     - { view: body, form: banded, caption: 'The banded form has 7 to 11 pale bands, each about half as wide as the gaps.' }
+    - { view: hood, form: banded, caption: 'A banded snake reared up, with the yellow of the belly showing on the hood.' }
     - { view: body, form: dark, caption: 'Some plain adults are blue-black above.' }
-    - { view: head, caption: 'A large, deep head with yellowish lips and a slightly projecting snout.' }
+    - { view: head, caption: 'A large, deep head with yellowish lips and a round pupil.' }
     - { view: scales, caption: 'Smooth scales, and a yellow belly with darker blotches.' }

@@ -59,22 +59,22 @@ illustration:
   build: stout
   pose: hairpin
   description: A stubby, pinkish-brown snake with dark blotches, a dark V on its head and an upturned snout.
-  color: '#ab8b78'
+  color: '#ad927c'
   belly: '#dcd0c0'
   body: { slenderness: 17, tail: 0.075 }
   head: { shape: nightAdder, snoutTilt: 1, iris: '#8a6a44' }
   scales: { rows: 17, keel: 0.25, gloss: 0.15 }
   layers:
-    - { type: wash, color: '#86665a', across: [0, 0.3], fadeAcross: 0.12, opacity: 0.75, head: false }
+    - { type: wash, color: '#7c6050', across: [0, 0.32], fadeAcross: 0.08, opacity: 0.9, head: false }
     - { type: blotches, shape: diamond, color: '#3a2820', count: 23, width: 0.66, length: 0.6, along: [0.04, 1], outline: '#c9b09a', outlineWidth: 0.3 }
     - { type: chevrons, color: '#48332a', count: 23, width: 0.2, slant: -1, across: [0.45, 0.9], irregularity: 0.4, opacity: 0.9 }
     - { type: stipple, color: '#6c5446', density: 0.15, opacity: 0.5 }
   headMarks:
     - { type: polygon, color: '#30211b', points: [[0.38, 0], [1.1, 0.56], [1.18, 0.34], [0.72, 0]], outline: '#d2bca6', outlineWidth: 0.4 }
     - { type: line, color: '#48332a', points: [[0.42, 0.65], [0.82, 0.94]], width: 0.06 }
-    - { type: sutures, color: '#48332a', size: 0.22, opacity: 0.8 }
+    - { type: sutures, color: '#48332a', size: 0.15, opacity: 0.5, y: [0.8, 1] }
   images:
     - { view: body, caption: 'Short and stubby, with dark blotches on the back and slanting bars on the flanks.' }
     - { view: head, caption: 'The tip of the snout turns up. The pupil is round.' }
     - { view: headTop, caption: 'From above, a bold V points forward towards the turned-up nose.' }
-    - { view: scales, caption: 'The blotches lie on a darker band along the spine. The scales are soft and matt.' }
+    - { view: scales, caption: 'Soft, matt scales, with dark blotches along the spine and slanting bars below.' }

@@ -59,15 +59,15 @@ illustration:
   build: dwarfAdder
   pose: coil
   description: A small, squat, ash-grey adder with paired brown blotches and a short tuft over each eye.
-  color: '#aaa59e'
+  color: '#a6a298'
   belly: '#d8d3c8'
   body: { slenderness: 14 }
   head: { horns: stub, iris: '#b5ab9a' }
   layers:
     - { type: speckles, color: '#827c76', density: 0.25 }
     - { type: speckles, color: '#c4b2a6', density: 0.12 }
-    - { type: blotches, color: '#54392a', count: 25, at: 0.21, width: 0.3, length: 0.52, stagger: 0.1, outline: '#c9c3b8', outlineWidth: 0.4 }
-    - { type: blotches, color: '#8a5d3a', count: 25, at: 0.21, width: 0.13, length: 0.24, stagger: 0.1, opacity: 0.8 }
+    - { type: blotches, color: '#45342a', count: 25, at: 0.21, width: 0.33, length: 0.62, stagger: 0.1, outline: '#c9c3b8', outlineWidth: 0.4 }
+    - { type: blotches, color: '#74563c', count: 25, at: 0.21, width: 0.13, length: 0.24, stagger: 0.1, opacity: 0.8 }
     - { type: blotches, color: '#5a4a3f', count: 25, at: 0.74, width: 0.22, length: 0.42 }
     - { type: speckles, color: '#625a52', across: [0.95, 1.3], density: 0.25 }
   headMarks:

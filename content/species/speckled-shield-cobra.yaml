@@ -71,7 +71,8 @@ illustration:
     - { type: blotches, color: '#4a3222', count: 24, width: 0.6, length: 0.45, irregularity: 0.7 }
     - { type: blotches, color: '#5c3e28', count: 24, at: 0.66, offset: 0.5, width: 0.18, length: 0.26, irregularity: 0.8 }
   headMarks:
-    - { type: cap, color: '#241d1a', x: [0.26, 1.6], y: [0, 0.85] }
+    - { type: cap, color: '#8c7058', x: [0, 0.3], y: [0, 1], blur: 0.2 }
+    - { type: cap, color: '#241d1a', x: [0.2, 1.6], y: [0, 0.85], blur: 0.25 }
     - { type: lips, color: '#e6dcc6', x: [0.15, 0.95], y: [0.8, 1] }
     - { type: line, color: '#241d1a', points: [[0.35, 0.6], [0.38, 1]], width: 0.11 }
     - { type: line, color: '#241d1a', points: [[0.65, 0.7], [0.8, 1]], width: 0.16 }

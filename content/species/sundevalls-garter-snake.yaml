@@ -64,12 +64,12 @@ illustration:
   description: A fairly stout, shiny, slate-grey snake with pinkish lower sides and a slightly pointed snout.
   color: '#4a464c'
   belly: '#e4d4c0'
-  body: { slenderness: 27, tail: 0.08, tailTip: tapered }
+  body: { slenderness: 27, tail: 0.1, tailTip: tapered }
   head: { shape: small, width: 0.92, height: 0.9, size: 1.08, eyeSize: 0.9, iris: '#241c18' }
   scales: { rows: 13, iridescence: 0.15 }
   layers:
     - { type: wash, color: '#37343a', across: [0, 0.3], fadeAcross: 0.4, opacity: 0.7 }
-    - { type: wash, color: '#c29480', across: [0.72, 0.95], fadeAcross: 0.2, opacity: 0.9 }
+    - { type: wash, color: '#c29480', across: [0.64, 0.95], fadeAcross: 0.2, opacity: 0.9 }
   headMarks:
     - { type: lips, color: '#d9c4ae', blur: 0.3 }
   forms:
@@ -82,13 +82,13 @@ illustration:
         - { type: wash, color: '#e4d4c0', across: [0.88, 1.3], fadeAcross: 0.05 }
       headMarks:
         - { type: cap, color: '#dcc2a6', x: [0, 1], y: [0, 1.5] }
-        - { type: polygon, color: '#3a2822', points: [[0.3, 0], [0.7, 0.14], [1.05, 0.5], [1.05, 0]] }
+        - { type: polygon, color: '#3a2822', points: [[0.3, 0], [0.7, 0.24], [1.05, 0.6], [1.05, 0]] }
     banded:
       description: A shiny, dark brown snake with narrow, light-edged bands.
       color: '#3c322f'
       pose: pile
       layers:
-        - { type: bands, color: '#806452', count: 26, width: 0.18, along: [0.03, 1], outline: '#e2d4b8', outlineWidth: 0.7, irregularity: 0.15 }
+        - { type: bands, color: '#806452', count: 26, width: 0.18, along: [0.03, 1], outline: '#e2d4b8', outlineWidth: 1.1, irregularity: 0.15 }
         - { type: wash, color: '#d2b098', across: [0.82, 0.95], fadeAcross: 0.12 }
   images:
     - { view: body, caption: 'Most adults are plain slate grey, with a pinkish flush low on the sides.' }

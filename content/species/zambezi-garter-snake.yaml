@@ -62,12 +62,12 @@ illustration:
   description: A glossy, blackish snake with traces of fine white lines, a short, rounded head and a very short tail.
   color: '#2e2725'
   belly: '#77706a'
-  body: { slenderness: 28, tailTip: tapered }
+  body: { slenderness: 28, tail: 0.085, tailTip: tapered }
   head: { shape: small, iris: '#241c18' }
   scales: { rows: 13 }
   layers:
     - { type: wash, color: '#4a3e38', across: [0.7, 0.95], fadeAcross: 0.25, opacity: 0.7 }
-    - { type: bands, color: '#2e2725', count: 15, width: 0.13, along: [0.03, 1], outline: '#d8d2c4', outlineWidth: 0.5, opacity: 0.5, irregularity: 0.15 }
+    - { type: bands, color: '#2e2725', count: 15, width: 0.15, along: [0.03, 1], outline: '#b5aea2', outlineWidth: 1.3, opacity: 0.3, irregularity: 0.15 }
   headMarks:
     - { type: throat, color: '#d6cfc0', x: [0, 1.6], y: [1, 1.5], blur: 0.5 }
   forms:
@@ -80,7 +80,7 @@ illustration:
         - { type: bands, color: '#e8dfb4', count: 15, width: 0.22, along: [0.04, 1], irregularity: 0.15 }
       headMarks:
         - { type: cap, color: '#ddd6c4', x: [0, 1], y: [0, 1.5] }
-        - { type: polygon, color: '#26211f', points: [[0.4, 0], [0.75, 0.1], [1.05, 0.4], [1.05, 0]] }
+        - { type: polygon, color: '#26211f', points: [[0.3, 0], [0.7, 0.2], [1.05, 0.55], [1.05, 0]] }
   images:
     - { view: body, caption: 'Adults are glossy black or dark brown, with at most a trace of fine, paired lines.' }
     - { view: body, form: young, caption: 'The young have a whitish head and pale bands much narrower than the black gaps.' }

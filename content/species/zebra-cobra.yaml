@@ -70,9 +70,10 @@ illustration:
   scales: { gloss: 0.5 }
   layers:
     - { type: wash, color: '#a08c74', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.5 }
-    - { type: bands, color: '#262120', count: 60, width: 0.5, taper: 0.8, across: [0, 1.3], irregularity: 0.45 }
+    - { type: bands, color: '#262120', count: 60, width: 0.5, taper: 0.8, across: [0, 1.3], irregularity: 0.22 }
   headMarks:
-    - { type: cap, color: '#262120', x: [0, 3.8], y: [0, 1.5] }
+    - { type: cap, color: '#262120', x: [0, 2.6], y: [0, 1.5] }
+    - { type: throat, color: '#262120', x: [1, 3.8] }
     - { type: cap, color: '#433830', x: [0, 0.9], y: [0, 1.1], blur: 0.5 }
   forms:
     black:
