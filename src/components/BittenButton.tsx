@@ -3,12 +3,15 @@ import type { ReactElement } from 'react';
 import { useStackNavigation } from '../navigation/routes';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 export function BittenButton(): ReactElement {
   const styles = useStyles();
+  const { isLargeText } = useTheme();
   const navigation = useStackNavigation();
   return (
     <Touchable
@@ -18,8 +21,8 @@ export function BittenButton(): ReactElement {
       onPress={() => navigation.navigate('FirstAid')}
       style={styles.button}
     >
-      <Icon glyph={Cross} color="onEmergency" size={16} />
-      <AppText variant="smallStrong" color="onEmergency">
+      {!isLargeText && <Icon glyph={Cross} color="onEmergency" size={16} />}
+      <AppText variant="smallStrong" color="onEmergency" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         Bitten?
       </AppText>
     </Touchable>

@@ -13,6 +13,11 @@ import { SpeciesRow } from './SpeciesRow';
 import { useBottomPadding } from './useBottomPadding';
 import { useScrollToTopOnChange } from './useScrollToTopOnChange';
 
+const EMPTY_MESSAGES = {
+  full: 'Check the spelling, or try another name.',
+  reduced: 'Check the spelling. It may also be a species that only the full edition has.',
+};
+
 interface SpeciesSearchListProps {
   /** The species on offer, in the order to show before any search. */
   speciesList: Species[];
@@ -22,7 +27,7 @@ interface SpeciesSearchListProps {
 
 /** The body of a species picker: a search field over a list that fills the rest of the screen. */
 export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSearchListProps): ReactElement {
-  const { catalog } = useGuide();
+  const { catalog, editionName } = useGuide();
   const [query, setQuery] = useState('');
   const bottomPadding = useBottomPadding();
   const matches = useMemo(() => {
@@ -47,7 +52,7 @@ export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSea
         )}
         ListHeaderComponent={<NearSpellingNotice matches={matches} />}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No species found" message="Check the spelling, or try another name." />
+          <EmptyState icon={SearchX} title="No species found" message={EMPTY_MESSAGES[editionName]} />
         }
         contentContainerStyle={bottomPadding}
       />

@@ -11,7 +11,7 @@ import { Icon } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
-import { MAX_TAB_LABEL_FONT_SCALE } from '../theme/typography';
+import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './routes';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon }> = {
@@ -54,7 +54,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View style={[styles.pill, isSelected && styles.selectedPill]}>
                 <Icon glyph={icon} color={color} size={22} />
               </View>
-              <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_TAB_LABEL_FONT_SCALE}>
+              <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {label}
               </AppText>
             </Touchable>

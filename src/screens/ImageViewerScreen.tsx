@@ -1,7 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { useGuide } from '../components/GuideProvider';
 import { IconButton } from '../components/IconButton';
@@ -16,12 +16,14 @@ import type { StackScreenProps } from '../navigation/routes';
 import { formatPhotoCaption } from '../species/labels';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { IMAGE_ASPECT_RATIO } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 
 export function ImageViewerScreen({ navigation, route }: StackScreenProps<'ImageViewer'>): ReactElement {
   const styles = useStyles();
   const { getSpecies, getPhotos } = useGuide();
   const species = getSpecies(route.params.speciesId);
   const photos = getPhotos(species);
+  const { isLargeText } = useTheme();
   const width = useSafeWidth();
   const pagerRef = useRef<PagerHandle>(null);
   const [index, setIndex] = useState(route.params.initialIndex);
@@ -53,9 +55,11 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
         />
       </View>
       <ScreenFooter>
-        <AppText variant="small" style={styles.caption}>
-          {formatPhotoCaption(photos[index])}
-        </AppText>
+        <ScrollView tabIndex={0} style={styles.captionBox}>
+          <AppText variant="small" style={styles.caption}>
+            {formatPhotoCaption(photos[index])}
+          </AppText>
+        </ScrollView>
         <IconButton
           icon={ChevronLeft}
           label="Previous image"
@@ -63,7 +67,8 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
           onPress={() => pagerRef.current?.scrollToPage(index - 1)}
         />
         <AppText variant="caption" color="textSecondary" style={styles.position}>
-          {index + 1} / {photos.length} · Pinch or double-tap to zoom
+          {index + 1} / {photos.length}
+          {!isLargeText && ' · Pinch or double-tap to zoom'}
         </AppText>
         <IconButton
           icon={ChevronRight}
@@ -78,6 +83,8 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
 
 const useStyles = createThemedStyles(colors => ({
   stage: { flex: 1, backgroundColor: colors.imageBackdrop },
-  caption: { width: '100%', minHeight: 40, textAlign: 'center' },
+  // A long caption in large text scrolls, and leaves the image its room.
+  captionBox: { width: '100%', minHeight: 40, maxHeight: 140 },
+  caption: { textAlign: 'center' },
   position: { flex: 1, textAlign: 'center' },
 }));

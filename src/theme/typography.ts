@@ -38,5 +38,5 @@ export function getMaxFontScale(fontSize: number): number {
   return fontSize >= TYPOGRAPHY.title.fontSize ? 1.5 : 2;
 }
 
-/** Four tab labels share one row. */
-export const MAX_TAB_LABEL_FONT_SCALE = 1.3;
+/** For the tab labels and "Bitten?", which must each stay on the one row of their bar. */
+export const MAX_BAR_FONT_SCALE = 1.3;

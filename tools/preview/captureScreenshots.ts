@@ -1,9 +1,8 @@
 // Usage: npm run screenshots -- [--scene REGEXP] [--variant REGEXP]
-import { mkdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { ALL_SCENES } from './allScenes';
 import { openScene, type Variant } from './openScene';
-import { startPreviewBrowser } from './previewBrowser';
+import { startPreviewBrowser, type PreviewBrowser } from './previewBrowser';
 import { buildPreview } from './previewServer';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
@@ -22,24 +21,28 @@ function filterByName<Value>(values: Record<string, Value>, pattern = ''): [stri
   return Object.entries(values).filter(([name]) => new RegExp(pattern).test(name));
 }
 
+async function captureVariant(browser: PreviewBrowser, variantName: string, scenePattern?: string): Promise<void> {
+  for (const [sceneName, scene] of filterByName(ALL_SCENES, scenePattern)) {
+    const path = `${OUTPUT_DIRECTORY}/${variantName}/${sceneName}.png`;
+    try {
+      const page = await openScene(browser, scene, VARIANTS[variantName]);
+      await page.screenshot({ path });
+      await page.close();
+      console.log(path);
+    } catch (error) {
+      console.error(`${path}: ${error}`);
+      process.exitCode = 1;
+    }
+  }
+}
+
 async function captureScreenshots(): Promise<void> {
   const { values: options } = parseArgs({ options: { scene: { type: 'string' }, variant: { type: 'string' } } });
   buildPreview();
   const browser = await startPreviewBrowser();
-  try {
-    for (const [variantName, variant] of filterByName(VARIANTS, options.variant)) {
-      mkdirSync(`${OUTPUT_DIRECTORY}/${variantName}`, { recursive: true });
-      for (const [sceneName, scene] of filterByName(ALL_SCENES, options.scene)) {
-        const path = `${OUTPUT_DIRECTORY}/${variantName}/${sceneName}.png`;
-        console.log(path);
-        const page = await openScene(browser, scene, variant);
-        await page.screenshot({ path });
-        await page.close();
-      }
-    }
-  } finally {
-    await browser.close();
-  }
+  const variants = filterByName(VARIANTS, options.variant);
+  await Promise.all(variants.map(([variantName]) => captureVariant(browser, variantName, options.scene)));
+  await browser.close();
 }
 
 captureScreenshots();

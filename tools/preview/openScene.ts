@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { getMaxFontScale, MAX_TAB_LABEL_FONT_SCALE, TYPOGRAPHY } from '../../src/theme/typography';
+import { getMaxFontScale, MAX_BAR_FONT_SCALE, TYPOGRAPHY } from '../../src/theme/typography';
 import type { PageOptions, PreviewBrowser } from './previewBrowser';
 import type { Scene } from './scene';
 
@@ -19,17 +19,17 @@ async function enlargeText(page: Page): Promise<void> {
     scale: getMaxFontScale(fontSize),
   }));
   await page.evaluate(
-    ({ textVariants, tabScale }) => {
+    ({ textVariants, barScale }) => {
       const rules = [...document.styleSheets].flatMap(sheet => [...sheet.cssRules]) as CSSStyleRule[];
       const style = document.head.appendChild(document.createElement('style'));
       for (const { fontSize, lineHeight, scale } of textVariants) {
         const sizeClass = rules.find(rule => rule.style?.length === 1 && rule.style.fontSize === `${fontSize}px`);
         const selector = `${sizeClass?.selectorText}:not([role=slider] *)`;
         style.append(`${selector} { font-size: ${fontSize * scale}px; line-height: ${lineHeight / fontSize}; }`);
-        style.append(`[role=tab] ${selector} { font-size: ${fontSize * tabScale}px; }`);
+        style.append(`:is([role=tab], [aria-label="Bitten?"]) ${selector} { font-size: ${fontSize * barScale}px; }`);
       }
     },
-    { textVariants: variants, tabScale: MAX_TAB_LABEL_FONT_SCALE },
+    { textVariants: variants, barScale: MAX_BAR_FONT_SCALE },
   );
 }
 

@@ -22,7 +22,7 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
   const photographCount = catalog.photos.filter(photo => photo.kind === 'photograph').length;
   return (
     <Screen>
-      <StackHeader title="About and settings" onBack={navigation.goBack} />
+      <StackHeader title="About" onBack={navigation.goBack} />
       <ScrollView contentContainerStyle={[styles.content, bottomPadding]}>
         <Card>
           <View>

@@ -67,7 +67,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     borderRadius: RADIUS.full,
     borderWidth: 1,
-    borderColor: `${colors.text}30`,
+    borderColor: `${colors.text}50`,
   },
   check: { padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.primary },
   label: { textAlign: 'center' },

@@ -3,16 +3,20 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Deferred } from '../../components/Deferred';
 import { Screen } from '../../components/Screen';
+import { ScreenFooter } from '../../components/ScreenFooter';
 import { TabHeader } from '../../components/TabHeader';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { BehaviorGroup } from './BehaviorGroup';
 import { ColorGroup } from './ColorGroup';
-import { IdentifyFooter } from './IdentifyFooter';
+import { IdentifyActions } from './IdentifyActions';
 import { LengthGroup } from './LengthGroup';
 import { LocalityGroup } from './LocalityGroup';
+import { MatchCount } from './MatchCount';
 import { HabitatGroup, HeadShapeGroup, PatternGroup, ScaleTypeGroup } from './pictureGroups';
 
 export function IdentifyScreen(): ReactElement {
+  const { isLargeText } = useTheme();
   const scrollViewRef = useRef<ScrollView>(null);
   useScrollToTop(scrollViewRef);
   return (
@@ -28,9 +32,14 @@ export function IdentifyScreen(): ReactElement {
           <ScaleTypeGroup />
           <HabitatGroup />
           <BehaviorGroup />
+          {isLargeText && <IdentifyActions />}
         </Deferred>
       </ScrollView>
-      <IdentifyFooter />
+      {/* With large text, pinned buttons would leave no room for the choices. */}
+      <ScreenFooter isAboveTabBar>
+        <MatchCount />
+        {!isLargeText && <IdentifyActions />}
+      </ScreenFooter>
     </Screen>
   );
 }

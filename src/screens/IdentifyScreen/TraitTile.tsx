@@ -19,7 +19,7 @@ export function TraitTile({ choice, children }: PropsWithChildren<{ choice: Trai
   const styles = useStyles();
   const { isWide, isLargeText } = useTheme();
   const { label, isSelected, toggle } = useTraitChoice(choice);
-  const columnCount = (isLargeText ? 2 : 3) + (isWide ? 2 : 0);
+  const columnCount = (isLargeText ? 2 : 3) * (isWide ? 2 : 1);
   return (
     <View style={[gridStyles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
       <Touchable
