@@ -47,3 +47,12 @@ textarea:focus {
   border: 8px solid #2a2f27;
   border-radius: 32px;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. The navigators' web versions remove it, and FlashList then measures
+ * every row as 0 high and mounts them all.
+ */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

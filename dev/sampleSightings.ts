@@ -40,7 +40,7 @@ const NOTES = [
 const DAY_MS = 24 * 60 * MINUTE_MS;
 const MAX_INTERVAL_DAYS = 9;
 const MAX_SPAN_DAYS = 3650;
-const MAX_SCATTER_DEGREES = 0.3;
+const MAX_SCATTER_DEGREES = 0.03;
 
 /** A repeatable value from 0 to 1, so that screenshots do not vary between runs. */
 function getFraction(index: number, stream: number): number {
@@ -51,10 +51,10 @@ function scatterDegrees(degrees: number, fraction: number): number {
   return Number((degrees + (2 * fraction - 1) * MAX_SCATTER_DEGREES).toFixed(5));
 }
 
-/** Newest first, by day, each of a species that lives at its place. */
+/** Newest first, by day, each of a common species that lives at its place. */
 function createSampleSightings(sightingCount: number, speciesList: Species[]): Sighting[] {
   const speciesByPlace = PLACES.map(([, lat, lng]) =>
-    speciesList.filter(species => isSpeciesNear(species, [lng, lat])),
+    speciesList.filter(species => species.encounterFrequency === 'common' && isSpeciesNear(species, [lng, lat])),
   );
   const intervalDays = Math.min(MAX_INTERVAL_DAYS, MAX_SPAN_DAYS / sightingCount);
   const midnightMs = new Date().setHours(0, 0, 0, 0);

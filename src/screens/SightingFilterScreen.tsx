@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
 import Check from 'lucide-react-native/icons/check';
@@ -7,6 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { RowList } from '../components/RowList';
 import { Screen } from '../components/Screen';
 import { COMPACT_THUMBNAIL_WIDTH, SpeciesSummary } from '../components/sightings/SpeciesSummary';
 import { useDescribeSpecies } from '../components/sightings/useDescribeSpecies';
@@ -80,7 +80,7 @@ export function SightingFilterScreen({ navigation, route }: StackScreenProps<'Si
   return (
     <Screen>
       <StackHeader title="Filter by species" onBack={navigation.goBack} />
-      <FlashList
+      <RowList
         data={options}
         renderItem={renderOption}
         keyExtractor={option => option.speciesId ?? ''}

@@ -64,6 +64,28 @@ test('a swipe and a confirmation delete a sighting', async () => {
   expect(await readRowLabels(page)).toEqual([remainingLabel]);
 });
 
+test('a swipe with the mouse leaves the row open', async () => {
+  const page = await openMyList({ sightings: '2' });
+  await findSightingRows(page).first().hover();
+  const { y } = (await findSightingRows(page).first().boundingBox())!;
+
+  await page.mouse.down();
+  await page.mouse.move(20, y + 48, { steps: 10 });
+  await page.mouse.up();
+
+  expect(await isUncovered(findControl(page, 'button', 'Delete'))).toBe(true);
+  expect(await findSightingRows(page).count()).toBe(2);
+});
+
+test('a list of 5,000 mounts few rows while the editor covers it', async () => {
+  const page = await openMyList({ sightings: '5000' });
+
+  await findSightingRows(page).first().click();
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+
+  expect(await page.getByTestId('sighting-row').count()).toBeLessThan(25);
+});
+
 test('the downloaded CSV restores the list in a fresh page', async () => {
   const page = await openMyList({ sightings: '3' });
   const downloadPromise = page.waitForEvent('download');

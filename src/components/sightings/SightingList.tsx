@@ -1,13 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useRef, useState, type ReactElement } from 'react';
+import type { ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import type { SavedSighting } from '../../navigation/routes';
 import type { ListItem } from '../../sightings/listItems';
 import type { Sighting } from '../../sightings/schema';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
+import { RowList } from '../RowList';
 import { useColumnMargin } from '../useColumnMargin';
 import { useScrollToTopOnChange } from '../useScrollToTopOnChange';
 import { DeleteSightingSheet } from './DeleteSightingSheet';
@@ -38,17 +38,23 @@ export function SightingList({
   const openEditor = useOpenEditor();
   const paddingHorizontal = useColumnMargin();
   const [sightingToDelete, setSightingToDelete] = useState<Sighting | null>(null);
+  const [swipedId, setSwipedId] = useState<string | null>(null);
   const [isLoaded, setIsLoaded] = useState(false);
   const listRef = useScrollToTopOnChange<ListItem>(filterSpeciesId);
   useScrollToTop(listRef);
   const highlightedId = useRevealSighting(listRef, items, isLoaded ? savedSighting : null);
 
-  const lastSwipeableRef = useRef<SwipeableMethods>(null);
-  const closeOtherRow = useCallback((swipeable: SwipeableMethods | null) => {
-    if (lastSwipeableRef.current !== swipeable) {
-      lastSwipeableRef.current?.close();
-      lastSwipeableRef.current = swipeable;
-    }
+  const openSighting = useCallback(
+    (sightingId: string) => {
+      setSwipedId(null);
+      openEditor(sightingId);
+    },
+    [openEditor],
+  );
+
+  const askToDelete = useCallback((sighting: Sighting) => {
+    setSwipedId(null);
+    setSightingToDelete(sighting);
   }, []);
 
   const renderItem: ListRenderItem<ListItem> = useCallback(
@@ -61,17 +67,18 @@ export function SightingList({
         <SightingRow
           sighting={item.sighting}
           isHighlighted={item.key === highlightedId}
-          onPress={openEditor}
-          onDelete={setSightingToDelete}
-          onSwipeStart={closeOtherRow}
+          isSwiped={item.key === swipedId}
+          onPress={openSighting}
+          onDelete={askToDelete}
+          onSwipe={setSwipedId}
         />
       ),
-    [highlightedId, openEditor, closeOtherRow],
+    [highlightedId, swipedId, openSighting, askToDelete],
   );
 
   return (
     <>
-      <FlashList
+      <RowList
         ref={listRef}
         testID="sighting-list"
         data={items}
@@ -80,9 +87,8 @@ export function SightingList({
         getItemType={getItemType}
         ListHeaderComponent={header}
         ListEmptyComponent={emptyState}
-        maintainVisibleContentPosition={{ disabled: true }}
         onLoad={() => setIsLoaded(true)}
-        onScrollBeginDrag={() => closeOtherRow(null)}
+        onScrollBeginDrag={() => setSwipedId(null)}
         contentContainerStyle={{ paddingHorizontal, paddingBottom }}
       />
       {sightingToDelete && (

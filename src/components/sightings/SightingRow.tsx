@@ -1,7 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
-import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { memo, type ReactElement } from 'react';
 import { appendPlace, formatDateAndPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import { formatDayAndTime } from '../../sightings/formatDates';
 import type { Sighting } from '../../sightings/schema';
@@ -12,74 +10,49 @@ import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { SpeciesSummary } from './SpeciesSummary';
+import { SwipeToReveal } from './SwipeToReveal';
 import { useDescribeSpecies } from './useDescribeSpecies';
 
 const DELETE_ACTIONS = [{ name: 'delete', label: 'Delete' }];
+const ACTION_WIDTH = 100;
+const LARGE_TEXT_ACTION_WIDTH = 128;
 
 interface SightingRowProps {
   sighting: Sighting;
   isHighlighted: boolean;
+  isSwiped: boolean;
   onPress(sightingId: string): void;
   onDelete(sighting: Sighting): void;
-  onSwipeStart(swipeable: SwipeableMethods | null): void;
+  /** Receives `null` when the row closes. */
+  onSwipe(sightingId: string | null): void;
 }
 
 export const SightingRow = memo(function SightingRow({
   sighting,
   isHighlighted,
+  isSwiped,
   onPress,
   onDelete,
-  onSwipeStart,
+  onSwipe,
 }: SightingRowProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
   const { species, displayName } = useDescribeSpecies()(sighting);
   const title = formatSightingTitle(displayName, sighting.count);
-  const swipeableRef = useRef<SwipeableMethods>(null);
-  const [swipedSightingId, setSwipedSightingId] = useState<string | null>(null);
-  const isSwiped = swipedSightingId === sighting.id;
-
-  // The list recycles this row for other sightings, which must not inherit the open swipe.
-  useEffect(() => {
-    if (swipedSightingId !== null && !isSwiped) {
-      swipeableRef.current?.close();
-      setSwipedSightingId(null);
-    }
-  }, [swipedSightingId, isSwiped]);
-
-  function startSwipe(): void {
-    setSwipedSightingId(sighting.id);
-    onSwipeStart(swipeableRef.current);
-  }
-
-  function requestDelete(): void {
-    swipeableRef.current?.close();
-    onDelete(sighting);
-  }
-
-  function renderDeleteAction(): ReactElement {
-    return (
-      <View style={[styles.actions, isLargeText && styles.wideActions]}>
-        {isSwiped && (
-          <Touchable role="button" aria-label="Delete" onPress={requestDelete} style={styles.deleteButton}>
-            <Icon glyph={Trash2} color="onEmergency" />
-            <AppText variant="label" color="onEmergency">
-              Delete
-            </AppText>
-          </Touchable>
-        )}
-      </View>
-    );
-  }
 
   return (
-    <Swipeable
-      ref={swipeableRef}
-      overshootRight={false}
-      renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={startSwipe}
-      onSwipeableClose={() => setSwipedSightingId(null)}
-      childrenContainerStyle={styles.cover}
+    <SwipeToReveal
+      isOpen={isSwiped}
+      onOpenChange={isOpen => onSwipe(isOpen ? sighting.id : null)}
+      actionWidth={isLargeText ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH}
+      action={
+        <Touchable role="button" aria-label="Delete" onPress={() => onDelete(sighting)} style={styles.deleteButton}>
+          <Icon glyph={Trash2} color="onEmergency" />
+          <AppText variant="label" color="onEmergency">
+            Delete
+          </AppText>
+        </Touchable>
+      }
     >
       <Touchable
         role="button"
@@ -87,6 +60,7 @@ export const SightingRow = memo(function SightingRow({
         aria-label={[title, formatDateAndPlace(sighting), sighting.notes].filter(Boolean).join(', ')}
         accessibilityActions={DELETE_ACTIONS}
         onAccessibilityAction={() => onDelete(sighting)}
+        // The release that ends a swipe is not a press.
         onPress={isSwiped ? undefined : () => onPress(sighting.id)}
         style={[styles.row, isHighlighted && styles.highlighted]}
       >
@@ -101,21 +75,26 @@ export const SightingRow = memo(function SightingRow({
           )}
         </SpeciesSummary>
       </Touchable>
-    </Swipeable>
+    </SwipeToReveal>
   );
 });
 
 const useStyles = createThemedStyles(colors => ({
-  cover: { paddingHorizontal: SPACING.sm, backgroundColor: colors.background },
-  row: { flexDirection: 'row', paddingHorizontal: SPACING.sm, paddingVertical: 6, borderRadius: 20 },
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: SPACING.sm,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: 6,
+    borderRadius: 20,
+  },
   highlighted: { backgroundColor: colors.primaryContainer },
-  actions: { width: 100, paddingVertical: 6, paddingRight: SPACING.lg },
-  wideActions: { width: 128 },
   deleteButton: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    marginVertical: 6,
+    marginRight: SPACING.lg,
     borderRadius: RADIUS.medium,
     backgroundColor: colors.emergency,
   },

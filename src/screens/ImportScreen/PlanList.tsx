@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { memo, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { RowList } from '../../components/RowList';
 import { Section } from '../../components/Section';
 import { SightingSummary } from '../../components/sightings/SightingSummary';
 import { useColumnMargin } from '../../components/useColumnMargin';
@@ -89,7 +89,7 @@ export const PlanList = memo(function PlanList({
   const items = useMemo(() => createPlanItems(plan), [plan]);
   const paddingHorizontal = useColumnMargin() + SPACING.lg;
   return (
-    <FlashList
+    <RowList
       tabIndex={0}
       data={items}
       renderItem={renderPlanItem}

@@ -35,7 +35,7 @@ export function MyListScreen({ route }: BottomTabScreenProps<TabParamList, 'MyLi
       {exportState.status === 'unknown' && (
         <ConfirmSheet
           title="Did the file go out?"
-          message="Your phone doesn't tell Nyoka whether you sent or saved it. Your list counts as exported only if you did."
+          message="Nyoka can't tell whether you sent or saved it."
           confirmLabel="Yes, it went out"
           cancelLabel="No, not yet"
           onConfirm={() => csvExport.confirmSent(exportState.exportedAt)}

@@ -1,23 +1,25 @@
+import clamp from 'lodash/clamp';
 import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RegionMap } from '../../components/RegionMap';
 import { useOpenEditor } from '../../components/sightings/useOpenEditor';
-import { useSafeWidth } from '../../components/useSafeWidth';
 import { ZoomableView } from '../../components/ZoomableView';
+import { fitContent } from '../../components/zoomMath';
 import { useStackNavigation } from '../../navigation/routes';
 import { clusterSightings, type ClusteredSightings, type SightingCluster } from '../../sightings/clusterSightings';
 import { formatCount, formatNumber } from '../../sightings/formatCount';
 import { MAP_ASPECT_RATIO } from '../../species/mapProjection';
 import { useAppSelector } from '../../store/hooks';
 import { selectFilteredSightings, selectLoadFailureMessage } from '../../store/sightingsSelectors';
-import { CONTENT_COLUMN, MIN_TARGET_SIZE, SPACING } from '../../theme/metrics';
+import { createThemedStyles } from '../../theme/createThemedStyles';
+import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { ClusterMarker } from './ClusterMarker';
 
 /** The magnification that the markers of a zoomed map are sized and spaced for. */
 const ZOOMED_SCALE = 2.5;
-/** Wider screens get no more markers than this width does. */
+/** A wider map gets no more markers than one of this width. */
 const MAX_CLUSTERING_WIDTH = 480;
 
 function describeOmissions({ noCoordinatesCount, offMapCount }: ClusteredSightings): string {
@@ -31,13 +33,15 @@ function describeOmissions({ noCoordinatesCount, offMapCount }: ClusteredSightin
 }
 
 export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | null }): ReactElement {
+  const styles = useStyles();
   const navigation = useStackNavigation();
   const openEditor = useOpenEditor();
   const sightings = useAppSelector(state => selectFilteredSightings(state, filterSpeciesId));
   const failureMessage = useAppSelector(selectLoadFailureMessage);
   const [isZoomed, setIsZoomed] = useState(false);
   const mapScale = useDeferredValue(isZoomed) ? ZOOMED_SCALE : 1;
-  const minDistance = MIN_TARGET_SIZE / Math.min(useSafeWidth(), MAX_CLUSTERING_WIDTH) / mapScale;
+  const [mapWidth, setMapWidth] = useState(0);
+  const minDistance = MIN_TARGET_SIZE / clamp(mapWidth, MIN_TARGET_SIZE, MAX_CLUSTERING_WIDTH) / mapScale;
   const clustered = useMemo(() => clusterSightings(sightings, minDistance), [sightings, minDistance]);
   const mappedCount = sightings.length - clustered.noCoordinatesCount - clustered.offMapCount;
 
@@ -54,13 +58,24 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
 
   return (
     <>
-      <ZoomableView aspectRatio={MAP_ASPECT_RATIO} onZoomChange={setIsZoomed}>
-        <RegionMap>
-          {clustered.clusters.map(cluster => (
-            <ClusterMarker key={cluster.sightings[0].id} cluster={cluster} mapScale={mapScale} onPress={openCluster} />
-          ))}
-        </RegionMap>
-      </ZoomableView>
+      <View
+        testID="sightings-map"
+        onLayout={({ nativeEvent }) => setMapWidth(fitContent(nativeEvent.layout, MAP_ASPECT_RATIO).width)}
+        style={styles.frame}
+      >
+        <ZoomableView aspectRatio={MAP_ASPECT_RATIO} onZoomChange={setIsZoomed}>
+          <RegionMap>
+            {clustered.clusters.map(cluster => (
+              <ClusterMarker
+                key={cluster.sightings[0].id}
+                cluster={cluster}
+                mapScale={mapScale}
+                onPress={openCluster}
+              />
+            ))}
+          </RegionMap>
+        </ZoomableView>
+      </View>
       <View style={styles.legend}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.legendContent}>
           <AppText variant="smallStrong">{formatCount(mappedCount, 'sighting')} on the map</AppText>
@@ -78,7 +93,15 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
+  frame: {
+    flex: 1,
+    overflow: 'hidden',
+    marginHorizontal: SPACING.lg,
+    marginTop: SPACING.xs,
+    borderRadius: RADIUS.medium,
+    backgroundColor: colors.surfaceMuted,
+  },
   legend: { maxHeight: '35%' },
   legendContent: {
     ...CONTENT_COLUMN,
@@ -87,4 +110,4 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
     paddingRight: ADD_BUTTON_CLEARANCE,
   },
-});
+}));

@@ -45,7 +45,7 @@ export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view
         />
         <Chip
           role="button"
-          label={filterLabel}
+          label={isLargeText && !lastSighting ? 'All' : filterLabel}
           accessibilityLabel={`Filter: ${filterLabel}`}
           trailingIcon={ChevronDown}
           isSelected={filterSpeciesId !== null}

@@ -44,7 +44,7 @@ export function CoordinatesField({ form: { values, errors, updateValues } }: { f
   const { isLargeText } = useTheme();
   const [fixStatus, setFixStatus] = useState<FixResult['status'] | 'idle' | 'pending'>('idle');
   const accuracyText =
-    values.accuracyMeters === null ? null : `Accurate to within ${formatNumber(values.accuracyMeters)} m`;
+    values.accuracyMeters === null ? null : `Accurate to within ${formatNumber(values.accuracyMeters)}\u00a0m`;
   useAnnouncement(fixStatus === 'found' ? accuracyText : null);
 
   async function fillFromFix(): Promise<void> {

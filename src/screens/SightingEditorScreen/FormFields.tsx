@@ -51,7 +51,7 @@ export function FormFields({ form, storedSighting, footerHeight }: FormFieldsPro
         <View ref={getFieldRef('placeText')}>
           <TextField
             label="Place"
-            placeholder="Farm, trail or town"
+            placeholder="Farm or town"
             value={values.placeText}
             maxLength={MAX_PLACE_LENGTH}
             error={errors.placeText}
