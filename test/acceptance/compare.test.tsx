@@ -65,7 +65,7 @@ test('marks a row that differs', async () => {
   await renderApp();
   await openTab('Compare');
 
-  await pressButton('Compare Cape Cobra and Mole Snake');
+  await pressButton('Cape Cobra, Dangerous, Mole Snake, Harmless');
 
   expect(within(screen.getByTestId('comparison-Venom')).getByText('Differs')).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import { Thumbnail } from '../../components/Thumbnail';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { COMMON_CONFUSIONS } from '../../species/compareSpecies';
+import { DANGER_LABELS } from '../../species/labels';
 import type { Species } from '../../species/schema';
 import { setSlot, setSlots, type CompareSlot } from '../../store/compareSlice';
 import { useAppDispatch } from '../../store/hooks';
@@ -64,7 +65,8 @@ export function CommonConfusions(): ReactElement {
           <Touchable
             key={`${a.id} ${b.id}`}
             role="button"
-            aria-label={`Compare ${a.commonName} and ${b.commonName}`}
+            aria-label={[a, b].flatMap(species => [species.commonName, DANGER_LABELS[species.dangerLevel]]).join(', ')}
+            accessibilityHint="Compares these two species"
             onPress={() => dispatch(setSlots({ A: a.id, B: b.id }))}
             style={[styles.pair, !isLargeText && styles.sideBySide]}
           >
