@@ -63,7 +63,7 @@ illustration:
   color: '#72523a'
   belly: '#b89a5c'
   body: { slenderness: 29, hood: 3 }
-  head: { iris: '#2a1e16', width: 0.95, snoutTilt: 0.2 }
+  head: { iris: '#2a1e16', width: 0.95, snoutTilt: 0.2, snoutLength: 1.1, overhang: 0.1, beak: 0.35 }
   scales: { rows: 17, gloss: 0.5 }
   layers:
     - { type: wash, color: '#4e382e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.65 }

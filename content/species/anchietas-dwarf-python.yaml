@@ -51,7 +51,7 @@ illustration:
   belly: '#e0d09c'
   pose: meander
   body: { slenderness: 22, tail: 0.1 }
-  head: { size: 1.05, width: 1.08, eyeSize: 1.2, iris: '#6a4c2c' }
+  head: { size: 1.05, width: 1.08, eyeSize: 1.2, iris: '#6a4c2c', shape: dwarfPython }
   scales: { rows: 59, gloss: 0.4, gap: 0.12, skin: '#38241a' }
   layers:
     - { type: mottle, color: '#523020', density: 0.4, size: 0.7, opacity: 0.7, head: false }
@@ -64,13 +64,8 @@ illustration:
     - { type: polygon, color: '#643c26', points: [[0.04, 0], [0.33, 0.33], [1.02, 0.48], [1.18, 0.25], [1.18, 0]], outline: '#201814', outlineWidth: 0.6 }
     - { type: polygon, color: '#4a2c1c', points: [[0.08, 0.58], [0.4, 0.56], [1.08, 0.66], [1, 0.95], [0.42, 0.8], [0.08, 0.74]] }
     - { type: lips, color: '#d8c494', x: [0, 0.8], y: [0.87, 1], blur: 0.1 }
-    - { type: spot, color: '#2a1e18', at: [0.07, 0.88], size: 0.026 }
-    - { type: spot, color: '#2a1e18', at: [0.125, 0.88], size: 0.026 }
-    - { type: spot, color: '#2a1e18', at: [0.18, 0.88], size: 0.026 }
-    - { type: spot, color: '#2a1e18', at: [0.235, 0.88], size: 0.026 }
-    - { type: spot, color: '#2a1e18', at: [0.29, 0.88], size: 0.026 }
   images:
     - { view: body, caption: 'Red-brown, with cream spots, loops and bands rimmed in black.' }
-    - { view: headTop, caption: 'Pale lines frame a large, dark triangle on the head.' }
+    - { view: headTop, caption: 'Pale lines frame a large, dark triangle. The crown has tiny, bead-like scales.' }
     - { view: head, caption: 'A row of heat-sensing pits runs along the upper lip.' }
     - { view: scales, caption: 'Tiny, bead-like scales and a yellowish belly.' }

@@ -58,7 +58,6 @@ illustration:
   layers:
     - { type: wash, color: '#4e3226', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
     - { type: scaleMarks, color: '#dccaa8', part: tip, size: 0.3, density: 0.25, across: [0.15, 1], head: false }
-    - { type: stripe, color: '#38241c', at: 0, width: 0.2, irregularity: 0 }
     - { type: wash, color: '#e4d8bc', across: [0.92, 1.3], fadeAcross: 0.06 }
   headMarks:
     - { type: lips, color: '#c4ac90', blur: 0.2, opacity: 0.7 }

@@ -50,7 +50,7 @@ illustration:
   color: '#c0a26c'
   belly: '#ece6d4'
   pose: hairpin
-  body: { slenderness: 25, tail: 0.1, tailTip: tapered }
+  body: { slenderness: 25, tail: 0.1 }
   head: { shape: shovel, snoutTilt: 0.1 }
   scales: { rows: 15, gloss: 0.65 }
   layers:

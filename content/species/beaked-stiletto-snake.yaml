@@ -80,5 +80,6 @@ illustration:
     - { type: lips, color: '#e0d4c6', x: [0.14, 0.95], y: [0.87, 1] }
   images:
     - { view: body, caption: 'Thickset and dark grey, with no neck and a very short, spiked tail. Keep clear.' }
+    - { view: arched, caption: 'An arched neck, with the snout pressed to the ground, is a warning. Keep clear.' }
     - { view: head, caption: 'A hard beak juts over the white lips. A digging snout does not mean harmless.' }
     - { view: scales, caption: 'White covers the belly and the lowest part of the flanks.' }

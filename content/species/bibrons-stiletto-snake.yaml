@@ -94,6 +94,7 @@ illustration:
         - { type: lips, color: '#dcd4c4', y: [0.88, 1] }
   images:
     - { view: body, caption: 'Slim, dark and glossy, with no neck and a stubby, spiked tail. Never pick it up.' }
+    - { view: arched, caption: 'When threatened it arches its neck and presses its snout to the ground. Do not touch it.' }
     - { view: head, caption: 'A small, flattish head with a pinhead eye. The fangs stab out sideways.' }
     - { view: body, form: pale, caption: 'Some are grey-black with creamy white reaching the lips and lower flanks.' }
     - { view: headTop, caption: 'The head is no wider than the neck, and there is no safe way to hold it.' }

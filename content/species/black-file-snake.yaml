@@ -63,7 +63,6 @@ illustration:
   layers:
     - { type: wash, color: '#201d20', across: [0, 0.3], fadeAcross: 0.5, opacity: 0.6 }
     - { type: scaleMarks, color: '#48404a', part: keel, size: 0.25, opacity: 0.6, head: false }
-    - { type: stripe, color: '#746c72', at: 0, width: 0.13, opacity: 0.9, irregularity: 0 }
   images:
     - { view: body, caption: 'Blackish and ridged along the spine, with a thin tail and no white stripe.' }
     - { view: head, caption: 'A flat, dark head with a broad snout and a small eye.' }

@@ -62,7 +62,7 @@ illustration:
   color: '#9d958c'
   belly: '#b9b4ac'
   body: { slenderness: 18 }
-  head: { iris: '#aaa08c', size: 1.05 }
+  head: { iris: '#aaa08c', size: 1.05, raisedBrow: 0.8 }
   layers:
     - { type: speckles, color: '#b39c88', density: 0.22 }
     - { type: speckles, color: '#7c756e', density: 0.15 }
@@ -75,5 +75,5 @@ illustration:
     - { type: lips, color: '#dcd6ca', density: 0.4 }
   images:
     - { view: body, caption: 'Each crossbar has a dark centre, with a white spot and a brown patch on either side.' }
-    - { view: head, caption: 'An almost unmarked grey head, with no horn over the eye.' }
+    - { view: head, caption: 'An almost unmarked grey head, with a raised brow but no horn.' }
     - { view: scales, caption: 'White spots flank the dark bars. The belly is mottled grey.' }

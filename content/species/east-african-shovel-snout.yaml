@@ -50,7 +50,7 @@ illustration:
   color: '#363438'
   belly: '#e4e0d4'
   pose: serpentine
-  body: { slenderness: 26, tail: 0.12, tailTip: tapered }
+  body: { slenderness: 26, tail: 0.12 }
   head: { shape: shovel, snoutTilt: 0, eyeSize: 1.1 }
   scales: { rows: 15, gloss: 0.8, iridescence: 0.15 }
   layers:

@@ -73,5 +73,6 @@ illustration:
     - { type: sutures, color: '#6a6466', x: [0, 0.9], y: [0, 1.5], size: 0.14, opacity: 0.35 }
   images:
     - { view: body, caption: 'An evenly black cylinder with a spike on its stubby tail. Do not touch it.' }
+    - { view: arched, caption: 'Stiletto snakes arch the neck and point the snout at the ground before they stab.' }
     - { view: head, caption: 'The snout is rounded, the eye is minute, and the head never narrows to a neck.' }
     - { view: scales, caption: 'Polished and unmarked, and as dark below as above.' }

@@ -66,7 +66,7 @@ illustration:
   belly: '#bfb4a6'
   pose: loop
   body: { slenderness: 68, tail: 0.38 }
-  head: { size: 1.12, width: 0.84, eyeSize: 1.05, iris: '#d6c47e' }
+  head: { size: 1.12, width: 0.84, eyeSize: 1.05, iris: '#d6c47e', tongue: { color: '#d8402a', tip: '#1c1818' } }
   scales: { skin: '#dcd8cc' }
   layers:
     - { type: mottle, color: '#625040', density: 0.45, size: 0.9, opacity: 0.8, head: false }
@@ -87,6 +87,6 @@ illustration:
   images:
     - { view: body, caption: 'Stick-thin and marbled like bark, with a green cap and a very long tail.' }
     - { view: head, caption: 'A lance head with a keyhole pupil. The temples are brown with black dots.' }
-    - { view: inflated, caption: 'A swollen, black-marked throat is its warning. Move well away.' }
+    - { view: inflated, caption: 'A swollen, black-marked throat and a red, black-tipped tongue are its warning. Move well away.' }
     - { view: headTop, caption: 'The crown is typically plain green, without the Southern Vine Snake''s specks.' }
     - { view: scales, caption: 'Slim, faintly keeled scales in bark colours, over a finely speckled belly.' }

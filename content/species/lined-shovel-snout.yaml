@@ -51,7 +51,7 @@ illustration:
   color: '#ad9c84'
   belly: '#ece6d8'
   pose: crescent
-  body: { slenderness: 24, tail: 0.09, tailTip: tapered }
+  body: { slenderness: 24, tail: 0.09 }
   head: { shape: shovel, snoutTilt: 0.9 }
   scales: { rows: 15, gloss: 0.65 }
   layers:

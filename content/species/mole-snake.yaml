@@ -67,7 +67,7 @@ illustration:
   belly: '#55504a'
   pose: meander
   body: { slenderness: 26, tail: 0.16, neckRadius: 0.72 }
-  head: { shape: colubrid, size: 0.88, width: 0.88, height: 0.95, eyeSize: 0.72, snoutTilt: -0.45, iris: '#4a3424' }
+  head: { shape: colubrid, size: 0.88, width: 0.88, height: 0.95, eyeSize: 0.72, snoutTilt: -0.45, iris: '#4a3424', snoutLength: 1.1, overhang: 0.1, beak: 0.5 }
   scales: { rows: 27, gloss: 0.8 }
   layers:
     - { type: wash, color: '#443e38', across: [0.75, 1], fadeAcross: 0.3, opacity: 0.7 }

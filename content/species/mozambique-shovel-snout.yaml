@@ -50,7 +50,7 @@ illustration:
   color: '#d0ac74'
   belly: '#ece6d8'
   pose: meander
-  body: { slenderness: 25, tail: 0.13, tailTip: tapered }
+  body: { slenderness: 25, tail: 0.13 }
   head: { shape: shovel, snoutTilt: 0.05, eyeSize: 1.2 }
   scales: { rows: 15, keel: 0.7, gloss: 0.35 }
   layers:

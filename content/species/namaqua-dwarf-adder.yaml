@@ -60,7 +60,7 @@ illustration:
   color: '#c4b092'
   belly: '#ddd6c6'
   body: { slenderness: 13 }
-  head: { size: 1.05, eyeSize: 1.08, iris: '#bfae8a' }
+  head: { size: 1.05, eyeSize: 1.08, iris: '#bfae8a', raisedBrow: 0.6 }
   scales: { rows: 25 }
   layers:
     - { type: speckles, color: '#e0d6c2', density: 0.25 }
@@ -76,5 +76,5 @@ illustration:
     - { type: line, color: '#5a4c40', points: [[0.42, 0.68], [0.7, 0.96]], width: 0.08, density: 0.7 }
   images:
     - { view: body, caption: 'Tiny and peppered, with three rows of rounded, pale-centred blotches.' }
-    - { view: head, caption: 'The eyes are on the sides of the head, and there is no true horn.' }
+    - { view: head, caption: 'The eyes are on the sides of the head, under a raised brow with no true horn.' }
     - { view: scales, caption: 'Both the back and the belly are speckled like coarse sand.' }

@@ -58,7 +58,7 @@ illustration:
   color: '#8d7655'
   belly: '#cfc4ac'
   body: { slenderness: 13.5 }
-  head: { iris: '#a48c60', height: 1.06, width: 0.95 }
+  head: { iris: '#a48c60', height: 1.06, width: 0.95, raisedBrow: 0.8 }
   layers:
     - { type: wash, color: '#79623f', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.5 }
     - { type: blotches, color: '#54412c', count: 21, at: 0.2, width: 0.26, length: 0.45, opacity: 0.45, blur: 0.15 }
@@ -70,5 +70,5 @@ illustration:
     - { type: line, color: '#65503a', points: [[0.42, 0.66], [0.74, 0.95]], width: 0.09, opacity: 0.35, blur: 0.3 }
   images:
     - { view: body, caption: 'Short, fat and drab brown, with blotches so faint that it looks unmarked.' }
-    - { view: head, caption: 'A plain, wide head with a slit pupil and no obvious horns.' }
+    - { view: head, caption: 'A plain, wide head with a slit pupil, and a raised brow but no obvious horns.' }
     - { view: scales, caption: 'Rough, dull brown scales, and dusky smudges on the belly.' }

@@ -65,7 +65,7 @@ illustration:
   color: '#9c8458'
   belly: '#e8e0b4'
   body: { slenderness: 41, tail: 0.28, neckRadius: 0.74 }
-  head: { size: 0.92, height: 1.12, width: 1.1, eyeSize: 1.05, iris: '#8c5a28' }
+  head: { size: 0.92, height: 1.12, width: 1.1, eyeSize: 1.05, iris: '#8c5a28', snoutLength: 0.72 }
   scales: { rows: 17, gloss: 0.4 }
   layers:
     - { type: wash, color: '#72582f', across: [0, 0.4], fadeAcross: 0.02 }

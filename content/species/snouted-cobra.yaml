@@ -64,7 +64,7 @@ illustration:
   color: '#8a7856'
   belly: '#dcc680'
   body: { slenderness: 28, hood: 3.3 }
-  head: { iris: '#2a1e16', size: 1.06, snoutTilt: 0.15 }
+  head: { iris: '#2a1e16', size: 1.06, snoutTilt: 0.15, snoutLength: 1.1, overhang: 0.1, beak: 0.35 }
   scales: { rows: 19, gloss: 0.42 }
   layers:
     - { type: wash, color: '#5e523e', across: [0, 0.35], fadeAcross: 0.5, opacity: 0.7 }
@@ -96,5 +96,5 @@ illustration:
     - { view: body, form: banded, caption: 'The banded form has 7 to 11 pale bands, each about half as wide as the gaps.' }
     - { view: hood, form: banded, caption: 'A banded snake reared up, with the yellow of the belly showing on the hood.' }
     - { view: body, form: dark, caption: 'Some plain adults are blue-black above.' }
-    - { view: head, caption: 'A large, deep head with yellowish lips and a round pupil.' }
+    - { view: head, caption: 'A large, deep head with a jutting snout, yellowish lips and a round pupil.' }
     - { view: scales, caption: 'Smooth scales, and a yellow belly with darker blotches.' }

@@ -50,7 +50,7 @@ illustration:
   color: '#bc9462'
   belly: '#ece6d8'
   pose: meander
-  body: { slenderness: 37, tail: 0.17, tailTip: tapered, neckRadius: 0.8 }
+  body: { slenderness: 37, tail: 0.17, neckRadius: 0.8 }
   head: { shape: shovel, snoutTilt: 0, eyeSize: 1.2 }
   scales: { rows: 15, gloss: 0.6 }
   layers:

@@ -79,8 +79,6 @@ illustration:
     - { type: polygon, color: '#46331f', points: [[0.1, 0], [0.35, 0.27], [0.9, 0.44], [1.25, 0.3], [1.25, 0]] }
     - { type: polygon, color: '#4e3a26', points: [[0.14, 0.6], [0.4, 0.55], [1.05, 0.66], [1, 0.95], [0.42, 0.7], [0.14, 0.66]] }
     - { type: polygon, color: '#4e3a26', points: [[0.35, 0.7], [0.46, 0.98], [0.33, 0.98]] }
-    - { type: spot, color: '#2a1e18', at: [0.07, 0.86], size: 0.028 }
-    - { type: spot, color: '#2a1e18', at: [0.125, 0.86], size: 0.028 }
   images:
     - { view: body, caption: 'Huge and heavy, with black-edged brown blotches that join up irregularly.' }
     - { view: headTop, caption: 'A dark spearhead on the crown, framed by pale stripes.' }

@@ -66,7 +66,7 @@ illustration:
   color: '#948c82'
   belly: '#c4b8b0'
   pose: doubleLoop
-  head: { size: 1.12, width: 0.84, eyeSize: 1.05, iris: '#d2bf7a' }
+  head: { size: 1.12, width: 0.84, eyeSize: 1.05, iris: '#d2bf7a', tongue: { color: '#d8402a', tip: '#1c1818' } }
   scales: { skin: '#d8d4cc' }
   layers:
     - { type: mottle, color: '#6e6256', density: 0.4, size: 0.8, opacity: 0.8, head: false }
@@ -95,7 +95,7 @@ illustration:
         - { type: line, color: '#30261f', points: [[0.33, 0.42], [0.58, 0], [1, 0]], width: 0.09, density: 0.55 }
   images:
     - { view: body, caption: 'Extremely thin, and mottled grey like a dry twig.' }
-    - { view: head, caption: 'A lance-shaped head with a keyhole pupil, and a pinkish band above white lips.' }
+    - { view: head, caption: 'A lance-shaped head with a keyhole pupil, and a red tongue tipped with black.' }
     - { view: inflated, caption: 'When threatened it puffs up its throat, showing black bars. Back away.' }
     - { view: headTop, caption: 'The green crown of the spear-point head is peppered with dark specks.' }
     - { view: headTop, form: oates, caption: 'In Oates'' Vine Snake, of the north and west, the specks form a Y.' }

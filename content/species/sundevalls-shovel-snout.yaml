@@ -57,7 +57,7 @@ illustration:
   belly: '#ece6d8'
   pose: hairpin
   seed: 1
-  body: { slenderness: 23, tail: 0.1, tailTip: tapered }
+  body: { slenderness: 23, tail: 0.1 }
   head: { shape: shovel, snoutTilt: 1 }
   scales: { rows: 15, gloss: 0.6 }
   layers:

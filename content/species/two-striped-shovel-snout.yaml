@@ -52,7 +52,7 @@ illustration:
   color: '#dcd0bc'
   belly: '#ece6d8'
   pose: serpentine
-  body: { slenderness: 25, tail: 0.08, tailTip: tapered }
+  body: { slenderness: 25, tail: 0.08 }
   head: { shape: shovel, snoutTilt: 1 }
   scales: { rows: 15, gloss: 0.75 }
   layers:

@@ -46,7 +46,7 @@ illustration:
   color: '#c4a468'
   belly: '#e6dec8'
   pose: loop
-  body: { slenderness: 42, tail: 0.13, tailTip: tapered, neckRadius: 0.8 }
+  body: { slenderness: 42, tail: 0.13, neckRadius: 0.8 }
   head: { shape: shovel, snoutTilt: -0.1, height: 0.85, eyeSize: 1.4 }
   scales: { rows: 15, gloss: 0.6 }
   layers:

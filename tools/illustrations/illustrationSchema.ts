@@ -36,6 +36,7 @@ export const HEAD_SHAPE_NAMES = [
   'wolf',
   'small',
   'python',
+  'dwarfPython',
   'sand',
   'beaked',
   'burrower',
@@ -61,7 +62,7 @@ export const POSE_NAMES = [
   'alert',
   'swim',
 ] as const;
-const VIEW_NAMES = ['body', 'head', 'scales', 'headTop', 'hood', 'inflated', 'gape'] as const;
+const VIEW_NAMES = ['body', 'head', 'scales', 'headTop', 'hood', 'inflated', 'gape', 'arched'] as const;
 const REQUIRED_VIEW_NAMES = ['body', 'head', 'scales'] as const;
 
 const multiplier = z.number().min(0.5).max(1.8);
@@ -78,7 +79,7 @@ const bodySchema = z.strictObject({
   slenderness: z.number().min(10).max(90),
   tail: z.number().min(0.01).max(0.45),
   neckRadius: z.number().min(0.4).max(1),
-  tailTip: z.enum(['tapered', 'blunt', 'spine', 'paddle']),
+  tailTip: z.enum(['tapered', 'abrupt', 'blunt', 'spine', 'paddle']),
   hood: z.number().min(1).max(3.5),
 });
 const headSchema = z.strictObject({
@@ -91,8 +92,13 @@ const headSchema = z.strictObject({
   pupil: z.enum(['round', 'vertical', 'keyhole']),
   iris: colorSchema,
   snoutTilt: z.number().min(-1).max(1),
+  snoutLength: multiplier,
+  overhang: z.number().min(0).max(0.4),
+  beak: fractionSchema,
+  raisedBrow: fractionSchema,
   horns: z.enum(['none', 'single', 'tuft', 'stub', 'nasal']),
   mouth: colorSchema,
+  tongue: z.strictObject({ color: colorSchema, tip: colorSchema }),
 });
 const scalesSchema = z.strictObject({
   rows: z.number().int().min(10).max(90),

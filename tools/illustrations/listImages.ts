@@ -16,6 +16,7 @@ const VIEW_DESCRIPTIONS: Record<ViewName, string> = {
   hood: 'The snake reared up with its hood spread, from the front.',
   inflated: 'The head and neck with the throat puffed up.',
   gape: 'The head with the mouth open.',
+  arched: 'The neck arched, with the snout pressed to the ground.',
 };
 
 function getFileStem(speciesId: string): string {

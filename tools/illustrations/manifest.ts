@@ -6,7 +6,7 @@ import type { AssetPath } from '../../src/species/schema';
 import type { RenderJob } from './renderJobs';
 
 /** Increase this after a change to the drawing code, to render every image again. Presets are part of each hash. */
-const RENDERER_VERSION = 1;
+const RENDERER_VERSION = 2;
 const MANIFEST_FILE_NAME = 'illustrationHashes.json';
 
 /** The input hash of each rendered file. */

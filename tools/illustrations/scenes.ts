@@ -1,3 +1,4 @@
+import { getTriangularity } from './anatomy/sections';
 import type { Specimen } from './anatomy/specimen';
 import type { ViewName } from './illustrationSchema';
 import { lerp, smoothstep, toRadians } from './math/scalar';
@@ -6,7 +7,8 @@ import { bendMesh, createStraightMesh, type MeshOptions } from './mesh/bodyMesh'
 import { openMouth } from './mesh/gape';
 import { createHornMeshes } from './mesh/horns';
 import type { Mesh } from './mesh/mesh';
-import { createRearedSpine, createRestingSpine, getRestingElevation } from './pose/poses';
+import { createTongueMeshes } from './mesh/tongue';
+import { createArchedSpine, createRearedSpine, createRestingSpine, getRestingElevation } from './pose/poses';
 import { getFrame, traceSpine, type Spine } from './pose/spine';
 
 export interface Scene {
@@ -15,8 +17,10 @@ export interface Scene {
   viewDirection: Vector;
   /** The fraction of the image that the meshes span. */
   fill: number;
-  /** For a close view, the span of the head chart's `x` that is shown. Without it the snake lies on the ground. */
+  /** For a close view, the span of the head chart's `x` that is shown. */
   span?: [number, number];
+  /** Whether the snake casts a shadow on the ground. */
+  isGrounded?: boolean;
 }
 
 /** The species views, and the views that only Identify's trait pictures use. */
@@ -34,7 +38,11 @@ function getViewDirection(elevation: number, azimuth = 0): Vector {
 
 function createMeshes(specimen: Specimen, spine: Spine, options: MeshOptions, isMouthOpen = false): Mesh[] {
   const body = createStraightMesh(specimen, options);
-  const meshes = [...(isMouthOpen ? openMouth(specimen, body) : [body]), ...createHornMeshes(specimen)];
+  const meshes = [
+    ...(isMouthOpen ? openMouth(specimen, body) : [body]),
+    ...createHornMeshes(specimen),
+    ...(isMouthOpen ? [] : createTongueMeshes(specimen)),
+  ];
   return meshes.map(mesh => bendMesh(specimen, mesh, spine));
 }
 
@@ -80,6 +88,12 @@ function createInflatedScene(specimen: Specimen): Scene {
   return { meshes, viewDirection: getViewDirection(8, 12), fill: 0.92, span };
 }
 
+function createArchedScene(specimen: Specimen): Scene {
+  const span: [number, number] = [0, 6.5];
+  const meshes = createMeshes(specimen, createArchedSpine(specimen), { span });
+  return { meshes, viewDirection: getViewDirection(22, 16), fill: 0.9, span, isGrounded: true };
+}
+
 /** Builds arched lengths of the midbody, one above the other, each rolled toward the camera by its angle in degrees. */
 function createMidbodyScene(specimen: Specimen, rolls: number[], length: number, fill: number): Scene {
   const center = specimen.length * 0.45;
@@ -87,7 +101,7 @@ function createMidbodyScene(specimen: Specimen, rolls: number[], length: number,
     (center - length / 2) / specimen.head.length,
     (center + length / 2) / specimen.head.length,
   ];
-  const separation = 2.45 * Math.max(1, specimen.body.depthRatio * 0.9);
+  const separation = 2.45 * Math.max(1, specimen.body.depthRatio * 0.9) + 0.45 * getTriangularity(specimen);
   const meshes = rolls.map((roll, index) => {
     const traced = traceSpine(
       specimen,
@@ -109,12 +123,14 @@ export function createScene(specimen: Specimen, name: SceneName): Scene {
         meshes: createMeshes(specimen, createRestingSpine(specimen), {}),
         viewDirection: getViewDirection(getRestingElevation(specimen)),
         fill: 0.92,
+        isGrounded: true,
       };
     case 'hood':
       return {
         meshes: createMeshes(specimen, createRearedSpine(specimen), { display: 'hood' }),
         viewDirection: getViewDirection(17),
         fill: 0.92,
+        isGrounded: true,
       };
     case 'head':
     case 'gape':
@@ -123,8 +139,10 @@ export function createScene(specimen: Specimen, name: SceneName): Scene {
       return createHeadTopScene(specimen);
     case 'inflated':
       return createInflatedScene(specimen);
+    case 'arched':
+      return createArchedScene(specimen);
     case 'scales':
-      return createMidbodyScene(specimen, [44, -72], 7.6, 0.96);
+      return createMidbodyScene(specimen, [lerp(44, 72, getTriangularity(specimen)), -72], 7.6, 0.96);
     case 'back':
       return createMidbodyScene(specimen, [78], 6, 1.02);
     case 'skin':

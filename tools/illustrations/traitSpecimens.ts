@@ -27,14 +27,14 @@ const HEAD_SHAPE_TRAITS: Record<HeadShape, Trait> = {
   indistinct: { build: 'burrower', head: { shape: 'small', width: 0.93 } },
   blunt_rounded: { build: 'blind', head: { eyeSize: 1.3 }, scene: 'head' },
   pointed_snout: { build: 'burrower', head: { shape: 'quill', eyeSize: 1.4, height: 1.1 }, scene: 'head' },
-  hooked_snout: { head: { shape: 'beaked', snoutTilt: -1 }, scene: 'head' },
+  hooked_snout: { head: { shape: 'beaked', snoutTilt: -1, beak: 0.8, overhang: 0.17 }, scene: 'head' },
 };
 
 const SCALE_TYPE_TRAITS: Record<ScaleType, Trait> = {
   smooth: { scales: { rows: 15, gloss: 0.35 } },
   keeled: { scales: { rows: 15, keel: 1, gloss: 0.3 } },
-  granular: { build: 'blind', scales: { rows: 64, gap: 0.55, gloss: 0.4, skin: '#5c4c36' } },
-  glossy_overlapping: { build: 'blind', color: '#62533f', scales: { rows: 26, gloss: 1 } },
+  granular: { build: 'blind', scales: { rows: 50, gap: 0.95, gloss: 0.5, skin: '#4c3e2c' } },
+  glossy_overlapping: { build: 'blind', color: '#453a2c', scales: { rows: 22, gloss: 1 } },
   rough: {
     build: 'adder',
     scales: { rows: 29, keel: 1, gap: 0.35, gloss: 0, skin: DARK },

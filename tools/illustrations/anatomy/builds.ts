@@ -87,6 +87,7 @@ const ADDER: Build = {
   ...MODERATE,
   slenderness: 13.5,
   tail: 0.085,
+  tailTip: 'abrupt',
   headShape: 'viper',
   neckRadius: 0.47,
   ventRadius: 0.4,

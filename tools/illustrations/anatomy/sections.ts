@@ -26,18 +26,34 @@ function getRounding(distance: number, roundingLength: number): number {
   return Math.sqrt(fraction * (2 - fraction));
 }
 
+/** Returns the relative radius of a tail that narrows into a thin terminal spine, at `remaining` from its tip. */
+function getSpinedTailFactor(remaining: number, tailLength: number): number {
+  const taper = Math.sin((Math.PI / 2) * clamp((remaining - 0.35) / (0.4 + tailLength * 0.85)));
+  return Math.max(taper, 0.3 * clamp(remaining, 1e-3, 0.8));
+}
+
+/** Returns 1 for a body whose section is a sharp-edged triangle, and 0 for a rounded or slightly ridged one. */
+export function getTriangularity({ body }: Specimen): number {
+  return smoothstep(0.5, 1, body.ridge);
+}
+
 /** Returns the body's half width at `distance` from the snout, ignoring the head and displays. */
 export function getBodyRadius({ body, head, length }: Specimen, distance: number): number {
   const tailLength = length * body.tail;
   const ventDistance = length - tailLength;
   const front = lerp(body.neckRadius, 1, smoothstep(head.length * 1.2, length * 0.36, distance));
-  const rear = lerp(1, body.ventRadius, clamp((distance / ventDistance - 0.55) / 0.45) ** (1.3 / body.ventRadius));
+  const rearFraction = clamp((distance / ventDistance - 0.55) / 0.45);
+  const rear =
+    body.tailTip === 'abrupt'
+      ? lerp(lerp(1, 0.8, rearFraction ** 2), body.ventRadius * 0.85, smoothstep(-2.9, 0.3, distance - ventDistance))
+      : lerp(1, body.ventRadius, rearFraction ** (1.3 / body.ventRadius));
   const tailFraction = clamp((distance - ventDistance) / tailLength);
   const remaining = length - distance;
   const tailFactors = {
     tapered: lerp(1, 0.09, 1 - (1 - tailFraction) ** 1.15) * getRounding(remaining, 0.2),
+    abrupt: lerp(1, 0.25, tailFraction ** 1.3) * getRounding(remaining, 0.25),
     blunt: lerp(1, 0.7, tailFraction) * getRounding(remaining, 0.8),
-    spine: lerp(1, 0.78, tailFraction ** 2) * Math.sin((Math.PI / 2) * clamp(remaining / (1 + tailLength * 0.1), 1e-3)),
+    spine: getSpinedTailFactor(remaining, tailLength),
     paddle: lerp(1, 0.25, smoothstep(0, 0.5, tailFraction)) * getRounding(remaining, 1.2),
   };
   return front * rear * tailFactors[body.tailTip];
@@ -52,15 +68,16 @@ function getBodySection(specimen: Specimen, distance: number, display: Display):
   const paddle = body.tailTip === 'paddle' ? smoothstep(1.1, 0.45, (1 - distance / length) / body.tail) : 0;
   const depthRatio = lerp(0.96, body.depthRatio, smoothstep(1, 3, x));
   const halfHeight = lerp(radius * depthRatio, 1.25 * getRounding(length - distance, 1.6), paddle) * (1 - 0.3 * hood);
+  const triangularity = getTriangularity(specimen) * smoothstep(0.9, 1.8, x);
   const sag = lerp(0.12, 0.45, body.ridge) * (1 - hood);
   return {
-    halfWidth: radius * (1 + (body.hood - 1) * hood + 0.35 * throat),
+    halfWidth: radius * (1 + (body.hood - 1) * hood + 0.35 * throat + 0.22 * triangularity),
     upperHeight: halfHeight * (1 + sag + 0.5 * throat),
     lowerHeight: halfHeight * (1 - sag + 1.2 * throat) + 0.24 * head.length * throat,
     offset: -halfHeight * (sag + 0.5 * throat),
-    upperExponent: lerp(2.15, 1.6, Math.max(body.ridge, hood)),
+    upperExponent: lerp(lerp(2.15, 1.6, Math.max(body.ridge, hood)), 1, triangularity),
     lowerExponent: lerp(body.ventralWidth > 0 ? 2.6 : 2.1, 1.8, Math.max(hood, throat)),
-    ridge: body.ridge * 0.3 * smoothstep(1, 2.2, x),
+    ridge: body.ridge * 0.3 * smoothstep(1, 2.2, x) * (1 - triangularity),
     curl: hood * radius * (body.hood - 1) * 0.3,
     stretch: Math.max(hood * 0.25, throat),
   };

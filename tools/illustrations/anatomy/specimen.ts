@@ -2,10 +2,13 @@ import type { HeadOptions, Illustration, PoseName, ScaleOptions } from '../illus
 import { hashIntegers, hashText } from '../math/random';
 import type { HeadMark, Layer } from '../patternSchema';
 import { BUILDS, type Build } from './builds';
-import { HEAD_SHAPE_PRESETS, type HeadShape } from './headShapes';
+import type { HeadShape } from './headShapes/headShape';
+import { HEAD_SHAPE_PRESETS } from './headShapes/presets';
 
 export type Appearance = Omit<Illustration, 'description' | 'images'>;
-type Head = HeadShape & Pick<HeadOptions, 'eyesOnTop' | 'iris' | 'horns' | 'mouth'> & { length: number };
+type Head = HeadShape &
+  Pick<HeadOptions, 'eyesOnTop' | 'iris' | 'horns' | 'mouth' | 'raisedBrow'> &
+  Partial<Pick<HeadOptions, 'tongue'>> & { length: number };
 
 /** One color form with every default applied. Lengths are in units of the body's greatest radius. */
 export interface Specimen {
@@ -26,19 +29,27 @@ const MINIMUM_LOOPED_SLENDERNESS = 22;
 const LOOPED_POSES: PoseName[] = ['loop', 'figureEight', 'doubleLoop'];
 
 function createHead(options: Partial<HeadOptions>, preset: HeadShape, neckRadius: number): Head {
-  const { size = 1, width = 1, height = 1, eyeSize = 1 } = options;
+  const { size = 1, width = 1, height = 1, eyeSize = 1, snoutLength = 1 } = options;
+  // `snoutLength` scales only the part before the eye, so sizes in head lengths are divided by `lengthRatio`.
+  const lengthRatio = 1 + preset.eyePosition * (snoutLength - 1);
   return {
     ...preset,
-    length: (size * neckRadius) / preset.neckWidth,
-    widths: preset.widths.map(value => value * width),
-    heights: preset.heights.map(value => value * height),
-    eyeRadius: preset.eyeRadius * eyeSize,
+    length: (size * lengthRatio * neckRadius) / preset.neckWidth,
+    widths: preset.widths.map(value => (value * width) / lengthRatio),
+    heights: preset.heights.map(value => (value * height) / lengthRatio),
+    jawDepth: preset.jawDepth / lengthRatio,
+    eyePosition: (preset.eyePosition * snoutLength) / lengthRatio,
+    eyeRadius: (preset.eyeRadius * eyeSize) / lengthRatio,
+    overhang: options.overhang ?? preset.overhang,
+    beak: options.beak ?? preset.beak,
+    raisedBrow: options.raisedBrow ?? 0,
     pupil: options.pupil ?? preset.pupil,
     snoutTilt: options.snoutTilt ?? preset.snoutTilt,
     eyesOnTop: options.eyesOnTop ?? false,
     iris: options.iris ?? '#4a3420',
     horns: options.horns ?? 'none',
     mouth: options.mouth ?? '#d9aaa4',
+    tongue: options.tongue,
   };
 }
 

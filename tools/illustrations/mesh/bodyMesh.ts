@@ -34,7 +34,7 @@ export interface MeshOptions {
 }
 
 /** The spacing of the small scales on the head, in head lengths. */
-const HEAD_SCALE_SPACINGS = { shields: 0.105, python: 0.055, granular: 0.062, blind: 0.17 };
+const HEAD_SCALE_SPACINGS = { shields: 0.105, python: 0.055, beaded: 0.04, granular: 0.062, blind: 0.17 };
 
 function listRingPositions({ length, head }: Specimen, span?: [number, number]): number[] {
   const [start, end] = span ?? [0, length / head.length];

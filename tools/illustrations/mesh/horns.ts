@@ -3,7 +3,8 @@ import type { Specimen } from '../anatomy/specimen';
 import type { HeadOptions } from '../illustrationSchema';
 import { addScaled, cross, normalize, type Vector } from '../math/vector';
 import { getHeadPoint } from './eyeSocket';
-import { ARC, CHART_X, CHART_Y, createMesh, getVertexOffset, type Mesh } from './mesh';
+import type { Mesh } from './mesh';
+import { createTubeMesh } from './tube';
 
 /** `x` and `y` are chart coordinates; `length` and `radius` are in head lengths. */
 interface Horn {
@@ -14,9 +15,6 @@ interface Horn {
   /** The lean toward the tail. */
   lean: number;
 }
-
-const RING_COUNT = 13;
-const COLUMN_COUNT = 13;
 
 const HORNS: Record<HeadOptions['horns'], Horn[]> = {
   none: [],
@@ -32,29 +30,22 @@ const HORNS: Record<HeadOptions['horns'], Horn[]> = {
 };
 
 function createHornMesh(specimen: Specimen, horn: Horn, sign: number): Mesh {
-  const mesh = createMesh('horn', RING_COUNT, COLUMN_COUNT);
   const headLength = specimen.head.length;
   const [axial, lateral, height] = getHeadPoint(specimen, horn.x, horn.y);
   const direction = normalize([horn.lean, 0.3 * sign, 1]);
   const side = normalize(cross(direction, [1, 0, 0]));
   const front = cross(side, direction);
   const base: Vector = [axial, lateral * sign, height - 0.02 * headLength];
-  for (let ring = 0; ring < RING_COUNT; ring++) {
-    const fraction = ring / (RING_COUNT - 1);
-    const length = horn.length * headLength;
-    const center = addScaled(addScaled(base, direction, length * fraction), [1, 0, 0], 0.16 * length * fraction ** 2);
-    const radius = horn.radius * headLength * (1.01 - fraction) ** 0.8;
-    for (let column = 0; column < COLUMN_COUNT; column++) {
-      const angle = (2 * Math.PI * column) / (COLUMN_COUNT - 1);
-      const offset = getVertexOffset(mesh, ring, column);
-      const rim = addScaled(addScaled(center, side, radius * 0.75 * Math.cos(angle)), front, radius * Math.sin(angle));
-      mesh.vertices.set(rim, offset);
-      mesh.vertices[offset + CHART_X] = horn.x;
-      mesh.vertices[offset + CHART_Y] = horn.y;
-      mesh.vertices[offset + ARC] = fraction;
-    }
-  }
-  return mesh;
+  const length = horn.length * headLength;
+  return createTubeMesh({
+    material: 'horn',
+    x: horn.x,
+    y: horn.y,
+    axes: [addScaled([0, 0, 0], side, 0.75), front],
+    getCenter: fraction =>
+      addScaled(addScaled(base, direction, length * fraction), [1, 0, 0], 0.16 * length * fraction ** 2),
+    getRadius: fraction => horn.radius * headLength * (1.01 - fraction) ** 0.8,
+  });
 }
 
 /** Builds the horns of a snake that lies straight. `ARC` runs from a horn's base to its tip. */

@@ -30,7 +30,7 @@ export const VERTEX_SIZE = 23;
 
 /** A tube of rings. The first and last columns of a ring coincide. */
 export interface Mesh {
-  material: 'skin' | 'horn' | 'mouth';
+  material: 'skin' | 'horn' | 'mouth' | 'tongue';
   ringCount: number;
   columnCount: number;
   vertices: Float32Array;

@@ -1,8 +1,11 @@
 import { EYE_X, getAxialPosition, getEyeY, MOUTH_CORNER_X } from '../anatomy/headChart';
 import type { Section } from '../anatomy/sections';
 import type { Specimen } from '../anatomy/specimen';
-import { clamp, getBump, smoothstep } from '../math/scalar';
+import { clamp, getBump, lerp, smoothstep } from '../math/scalar';
 import type { Vector } from '../math/vector';
+
+/** The height of a beak's cutting edge, as a fraction of the snout's height. */
+const BEAK_HEIGHT = 0.3;
 
 /** Returns the point of `section` at the chart's `y`, as [0, lateral, height]. */
 function getSectionPoint(section: Section, y: number): Vector {
@@ -17,6 +20,16 @@ function getSectionPoint(section: Section, y: number): Vector {
     section.halfWidth * lateral * (isUpper ? 1 - section.ridge * height * height : 1),
     section.offset + height * (isUpper ? section.upperHeight : -section.lowerHeight) - section.curl * lateral * lateral,
   ];
+}
+
+/** Returns the fraction of the overhang that applies at `height`, which is 0 at the mouth and 1 on top of the snout. */
+function getSnoutProjection(height: number, beak: number): number {
+  if (height <= 0) {
+    return Math.max(height, -1) * 0.3;
+  }
+  const rounded = Math.sin((Math.PI / 2) * clamp(height / 0.62));
+  const edged = height < BEAK_HEIGHT ? height / BEAK_HEIGHT : 1 - 0.7 * clamp(height - BEAK_HEIGHT) ** 1.5;
+  return lerp(rounded, edged, beak);
 }
 
 /** Adds the lips, the brow, the jaw muscles and the projecting snout to `point`, in place. */
@@ -34,12 +47,15 @@ function sculptHead(specimen: Specimen, section: Section, x: number, y: number, 
   point[1] *= 1 + lipCurl * mouth + definition * (lorealHollow + 0.05 * temple);
   point[2] += head.length * definition * (0.012 * temple - 0.008 * crownGroove + 0.01 * chinGroove);
   point[2] += head.length * head.eyeRadius * brow * (0.06 + 0.1 * head.brow);
+  const mound = head.length * head.raisedBrow * getBump(EYE_X, 0.2, x) * getBump(0.39, 0.15, y);
+  point[1] += 0.04 * mound;
+  point[2] += 0.055 * mound;
 
   const snout = smoothstep(0.3 + head.snoutRounding, -0.06, axial);
   const height = (point[2] - section.offset) / (head.heights[0] * head.length);
-  const projection = height > 0 ? Math.sin((Math.PI / 2) * clamp(height / 0.62)) : Math.max(height, -1) * 0.3;
+  const projection = getSnoutProjection(height, head.beak);
   point[0] -= head.length * Math.max(head.overhang, head.snoutTilt * 0.1) * projection * snout;
-  point[2] += head.length * head.snoutTilt * 0.13 * Math.max(projection, 0) * snout ** 4;
+  point[2] += head.length * head.snoutTilt * (0.13 + 0.06 * head.beak) * Math.max(projection, 0) * snout ** 4;
   if (head.rostralLength > 0.15) {
     const shieldEdge = head.rostralLength * (1 - 0.35 * y);
     const shield = smoothstep(shieldEdge + 0.025, shieldEdge - 0.02, x) * smoothstep(1, 0.9, y);

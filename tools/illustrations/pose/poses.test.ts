@@ -4,7 +4,7 @@ import { getSection } from '../anatomy/sections';
 import { createSpecimen } from '../anatomy/specimen';
 import { BUILD_NAMES, POSE_NAMES } from '../illustrationSchema';
 import { createTestIllustration } from '../testIllustration';
-import { createRearedSpine, createRestingSpine } from './poses';
+import { createArchedSpine, createRearedSpine, createRestingSpine } from './poses';
 import { getFrame } from './spine';
 
 const STEP = 0.5;
@@ -75,4 +75,12 @@ test('refuses a looped pose for a body too thick to cross itself', () => {
   expect(() => createSpecimen('puff-adder', createTestIllustration({ build: 'adder', pose: 'loop' }))).toThrow(
     'puff-adder: pose "loop" needs a slenderness of at least 22',
   );
+});
+
+test('the arched pose has the snout on the ground and the neck above it', () => {
+  const specimen = createSpecimen('stiletto', createTestIllustration({ build: 'burrower' }));
+  const spine = createArchedSpine(specimen);
+
+  expect(Math.abs(getFrame(spine, 0).center[2])).toBeLessThan(0.4);
+  expect(getFrame(spine, specimen.head.length * 2).center[2]).toBeGreaterThan(3);
 });

@@ -1,4 +1,4 @@
-import { getSection } from '../anatomy/sections';
+import { getSection, getTriangularity } from '../anatomy/sections';
 import type { Specimen } from '../anatomy/specimen';
 import { clamp, getBump, getLength, lerp, smoothstep, toRadians } from '../math/scalar';
 import { fitGroundPath } from './groundPath';
@@ -48,12 +48,16 @@ function settleSpine(specimen: Specimen, spine: Spine, raisedLength: number): Sp
   return { ...spine, coordinates: [xs, ys, zs] };
 }
 
-/** Returns the camera's angle above the ground, in degrees. A low angle shows a paddle or a raised head. */
-export function getRestingElevation({ body }: Specimen): number {
+/**
+ * Returns the camera's angle above the ground, in degrees. A low angle shows a paddle or a raised head, and a
+ * high one shows both sides of a ridge.
+ */
+export function getRestingElevation(specimen: Specimen): number {
+  const { body } = specimen;
   if (body.tailTip === 'paddle') {
     return 34;
   }
-  return body.neckPitch >= 50 ? 41 : 47;
+  return lerp(body.neckPitch >= 50 ? 41 : 47, 70, getTriangularity(specimen));
 }
 
 /** Returns the least gap in the image between the head's axis and the axis of a coil behind it. */
@@ -104,4 +108,15 @@ export function createRearedSpine(specimen: Specimen): Spine {
     return toRadians(upright * smoothstep(REARED_LENGTH, REARED_LENGTH - 2, x));
   };
   return settleSpine(specimen, traceSpine(specimen, getHeading, getPitch), raisedLength);
+}
+
+/** The neck arches and the snout presses on the ground, as a stiletto snake's does when it is threatened. */
+export function createArchedSpine(specimen: Specimen): Spine {
+  const headLength = specimen.head.length;
+  const getHeading = (distance: number): number => toRadians(50 * smoothstep(4, 7.5, distance / headLength));
+  const getPitch = (distance: number): number => {
+    const x = distance / headLength;
+    return toRadians(45 * getBump(3.1, 1.5, x) - 60 * smoothstep(2.3, 0.8, x));
+  };
+  return settleSpine(specimen, traceSpine(specimen, getHeading, getPitch), headLength * 4.6);
 }

@@ -14,8 +14,9 @@ export interface Lighting {
   iridescence: number;
 }
 
-export function createLighting({ direction, right, up }: Camera, iridescence: number): Lighting {
-  const key = normalize(addScaled(addScaled(direction, right, -0.4), up, 1.1));
+/** `raking`, from 0 to 1, moves the key light to the side, so that the two faces of a ridge differ. */
+export function createLighting({ direction, right, up }: Camera, iridescence: number, raking: number): Lighting {
+  const key = normalize(addScaled(addScaled(direction, right, lerp(-0.4, -1, raking)), up, 1.1));
   return {
     view: direction,
     key,

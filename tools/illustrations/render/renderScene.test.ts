@@ -24,3 +24,12 @@ test('draws the snake in its own color on a transparent background', async () =>
   expect(opaqueOffsets.length).toBeGreaterThan(SIZE.width * SIZE.height * 0.08);
   expect(opaqueOffsets.filter(offset => pixels[offset] < pixels[offset + 1])).toEqual([]);
 });
+
+test('draws the tongue in its own color', async () => {
+  const countRedPixels = pixels =>
+    [...pixels.keys()].filter(offset => offset % 4 === 0 && pixels[offset] > pixels[offset + 1] + 80).length;
+  const tongue = { color: '#ff0000', tip: '#ff0000' };
+
+  expect(countRedPixels(await renderPixels('head'))).toBe(0);
+  expect(countRedPixels(await renderPixels('head', { head: { tongue } }))).toBeGreaterThan(0);
+});

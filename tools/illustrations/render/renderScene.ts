@@ -1,4 +1,5 @@
 import sharp, { type Sharp } from 'sharp';
+import { getTriangularity } from '../anatomy/sections';
 import type { Specimen } from '../anatomy/specimen';
 import { smoothstep } from '../math/scalar';
 import { CHART_X, interpolateVertex, VERTEX_SIZE } from '../mesh/mesh';
@@ -44,12 +45,16 @@ export async function renderScene(specimen: Specimen, scene: Scene, size: Output
   const { width, height, supersampling } = size;
   const sampledSize = { width: Math.round(width * supersampling), height: Math.round(height * supersampling) };
   const camera = frameMeshes(scene.meshes, scene.viewDirection, sampledSize, scene.fill);
-  const lighting = createLighting(camera, specimen.scales.iridescence);
-  const shadows = renderShadows(scene.meshes, lighting.key, scene.span ? lighting.sky : [0, 0, 1]);
+  const lighting = createLighting(
+    camera,
+    specimen.scales.iridescence,
+    scene.isGrounded ? getTriangularity(specimen) : 0,
+  );
+  const shadows = renderShadows(scene.meshes, lighting.key, scene.isGrounded ? [0, 0, 1] : lighting.sky);
   scene.meshes.forEach(mesh => bakeShadows(mesh, shadows));
   const pixels = shadePixels(specimen, scene, camera, lighting);
   const snake = sharp(pixels, { raw: { ...sampledSize, channels: 4 } }).resize(width, height, { kernel: 'mitchell' });
-  if (scene.span) {
+  if (!scene.isGrounded) {
     return snake;
   }
   const opacities = await sharp(renderGroundShadow(camera, shadows, GROUND_SHADOW_SIZE), {

@@ -1,3 +1,4 @@
+import { getTriangularity } from '../anatomy/sections';
 import type { Specimen } from '../anatomy/specimen';
 import { hashIntegers } from '../math/random';
 import { clamp, getBump, getLength, lerp, smoothstep } from '../math/scalar';
@@ -60,18 +61,22 @@ function sampleVentralPlate(vertex: Float64Array, sample: SurfaceSample): void {
 
 /** Finds the scale, ventral plate or bare skin at `vertex`. Of overlapping scales, the one nearest the head is on top. */
 export function sampleBodyScale(
-  { scales, body }: Specimen,
+  specimen: Specimen,
   rowDensities: Float64Array,
   vertex: Float64Array,
   sample: SurfaceSample,
 ): void {
+  const { scales, body, head } = specimen;
   const arc = Math.abs(vertex[ARC]);
   const ventralArc = vertex[VENTRAL_ARC];
   const bodyWeight = smoothstep(0.9, 2, sample.x);
   const skew = scales.oblique * bodyWeight * 2.2 * Math.min(arc / ventralArc, 0.8);
   const position = vertex[SCALE_INDEX] + skew;
-  const size = 1 - 0.56 * Math.sqrt(clamp(scales.gap * bodyWeight + vertex[STRETCH] * 0.55));
-  const pointedness = body.ventralWidth > 0 ? 0.27 + 0.1 * scales.keel : 0.05;
+  const beading = head.scalation === 'beaded' ? 1 - bodyWeight : 0;
+  const gap = Math.max(scales.gap * smoothstep(0.72, 1.05, sample.x), 0.75 * beading);
+  const flankSize = 1 - 0.56 * Math.sqrt(clamp(gap + vertex[STRETCH] * 0.55));
+  const convexity = 0.16 + 0.4 * beading;
+  const pointedness = body.ventralWidth > 0 ? (0.27 + 0.1 * scales.keel) * (1 - beading) : 0.05;
   const creviceDepth = body.ventralWidth > 0 ? 0.42 + 0.2 * scales.keel : 0.3;
   const firstColumn = Math.floor(position * 2) - 1;
   let clearance = 1;
@@ -82,6 +87,9 @@ export function sampleBodyScale(
     if (row > ventralArc * density - 0.2 && ventralArc < 0.98) {
       continue;
     }
+    // The vertebral scales of a triangular body are enlarged, and overlap along the ridge.
+    const ridgeWeight = row === 0 ? getTriangularity(specimen) * bodyWeight : 0;
+    const size = lerp(flankSize, 1.05, ridgeWeight);
     const scaleId = column * 512 + row * sample.side;
     const random = hashIntegers(scaleId, 1) - 0.5;
     const u = (position - column / 2 + random * 0.07) / (HALF_LENGTH * size);
@@ -103,8 +111,11 @@ export function sampleBodyScale(
     sample.centerOffsetX = ((visibleCenter - u) * HALF_LENGTH * size * vertex[SCALE_SPACING]) / vertex[METRIC_X];
     sample.centerOffsetAcross = (row / density - arc) / ventralArc;
     sample.centerOffsetY = ((row / density - arc) * vertex[HALF_GIRTH]) / Math.max(vertex[METRIC_Y], 0.1);
-    sample.slopeAlong = u * (0.16 + 0.36 * rim) - 0.1 + random * 0.07;
-    sample.slopeAcross = v * (0.16 + 0.36 * rim) + 0.85 * keel * keelSlope + (hashIntegers(scaleId, 2) - 0.5) * 0.07;
+    sample.slopeAlong = u * (convexity + 0.36 * rim) - 0.1 + random * 0.07;
+    sample.slopeAcross =
+      v * (convexity + 0.36 * rim) + 0.85 * keel * keelSlope + (hashIntegers(scaleId, 2) - 0.5) * 0.07;
+    // The top of the ridge is level, so it catches more light than either side.
+    sample.slopeAcross -= ridgeWeight * 0.9 * smoothstep(0, 0.08, v);
     sample.exposure =
       1 - creviceDepth * (0.7 * smoothstep(0.11, 0.01, clearance) + 0.45 * smoothstep(0.45, 0, clearance));
     sample.exposure *= 1 + keel * (0.3 * getBump(0, 0.13, v) - 0.16 * getBump(0.2, 0.16, v));

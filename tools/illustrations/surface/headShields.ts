@@ -1,10 +1,10 @@
 import { MOUTH_CORNER_X } from '../anatomy/headChart';
 import type { Specimen } from '../anatomy/specimen';
 import { hashIntegers } from '../math/random';
-import { clamp, getLength, lerp, smoothstep } from '../math/scalar';
+import { clamp, getBump, getLength, lerp, smoothstep } from '../math/scalar';
 import { METRIC_X, METRIC_Y } from '../mesh/mesh';
 import { isInsidePolygon, measureOutline, type OutlineDistance } from './polygon';
-import { createShieldLayout, type ShieldOutline } from './shieldLayouts';
+import { createShieldLayout, SMALL_LABIAL_EDGES, type ShieldOutline } from './shieldLayouts';
 import type { SurfaceSample } from './surfaceSample';
 
 interface Shield {
@@ -92,9 +92,10 @@ export function sampleOpenings({ head }: Specimen, vertex: Float64Array, sample:
   const nostrilY = isBlind ? 0.72 : isGranular ? 0.5 : 0.6;
   const nostril = getLength((x - nostrilX) * metricX * 0.85, (y - nostrilY) * metricY) / (isGranular ? 0.024 : 0.017);
   sample.exposure *= lerp(0.06, 1, smoothstep(0.55, 1.1, nostril)) * lerp(0.8, 1, smoothstep(1, 1.9, nostril));
-  if (head.scalation === 'python') {
-    const pitX = x < 0.115 ? 0.085 : 0.148;
-    const pit = getLength((x - pitX + (y - 0.84) * 0.1) * metricX * 2, (y - 0.84) * metricY) / 0.022;
-    sample.exposure *= lerp(0.15, 1, smoothstep(0.5, 1.1, pit));
+  for (let index = 0; index < head.lipPitCount; index++) {
+    const pitX = (SMALL_LABIAL_EDGES[index] + SMALL_LABIAL_EDGES[index + 1]) / 2 + 0.006;
+    const pit = getLength((x - pitX + (y - 0.87) * 0.08) / 0.019, ((y - 0.87) * metricY) / 0.025);
+    // The rim is brightened, so that a pit shows on a dark lip too.
+    sample.exposure *= lerp(0.04, 1, smoothstep(0.65, 1.05, pit)) + 0.5 * getBump(1.2, 0.4, pit);
   }
 }

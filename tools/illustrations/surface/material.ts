@@ -1,8 +1,10 @@
 import type { Specimen } from '../anatomy/specimen';
+import type { HeadOptions } from '../illustrationSchema';
 import { blendColor, parseColor, scaleColor } from '../math/color';
 import { hashIntegers, sampleNoise } from '../math/random';
 import { lerp, smoothstep } from '../math/scalar';
 import { ARC, CHART_X, CHART_Y, VENTRAL_ARC, type Mesh } from '../mesh/mesh';
+import { TONGUE_FORK } from '../mesh/tongue';
 import { BELLY_MIDLINE } from '../patternSchema';
 import { computeRowDensities, sampleBodyScale } from './bodyScales';
 import { createEyePainter } from './eye';
@@ -96,10 +98,9 @@ function createSkinMaterial(specimen: Specimen, mesh: Mesh): Material {
     paintPattern(sample);
     if (sample.kind === 'skin') {
       sample.gloss = 0.05;
-      if (skinColor && sample.x > 1) {
-        blendColor(sample, skinColor, 1);
-      } else {
-        scaleColor(sample, 0.8);
+      scaleColor(sample, 0.8);
+      if (skinColor) {
+        blendColor(sample, skinColor, smoothstep(0.75, 1, sample.x));
       }
     } else if (sample.kind === 'ventral') {
       sample.gloss = Math.max(scales.gloss * 0.8, 0.4);
@@ -111,9 +112,22 @@ function createSkinMaterial(specimen: Specimen, mesh: Mesh): Material {
   };
 }
 
+function createTongueMaterial(specimen: Specimen, tongue: HeadOptions['tongue']): Material {
+  const [baseColor, tipColor] = [parseColor(tongue.color), parseColor(tongue.tip)];
+  return (vertex, sample) => {
+    locateSample(specimen, vertex, sample);
+    blendColor(sample, baseColor, 1);
+    blendColor(sample, tipColor, smoothstep(TONGUE_FORK - 0.06, TONGUE_FORK + 0.06, vertex[ARC]));
+    sample.gloss = 0.6;
+  };
+}
+
 export function createMaterial(specimen: Specimen, mesh: Mesh): Material {
   if (mesh.material === 'skin') {
     return createSkinMaterial(specimen, mesh);
+  }
+  if (mesh.material === 'tongue' && specimen.head.tongue) {
+    return createTongueMaterial(specimen, specimen.head.tongue);
   }
   const paintPattern = createPatternPainter(specimen);
   const mouthColor = parseColor(specimen.head.mouth);

@@ -47,6 +47,9 @@ function spaceEvenly(start: number, end: number, count: number): number[] {
   return Array.from({ length: count + 1 }, (_, index) => start + ((end - start) * index) / count);
 }
 
+/** The `x` of the sutures on an adder's or a python's upper lip. */
+export const SMALL_LABIAL_EDGES = spaceEvenly(0.05, 0.88, 13);
+
 // prettier-ignore
 function createRostral(length: number): ShieldOutline {
   return [-1,-0.3, length,-0.3, length * 1.12,0, length * 0.92,0.25, length * 0.76,0.55, length * 0.72,1.3, -1,1.3];
@@ -111,19 +114,18 @@ const BLIND_LAYOUT: ShieldLayout = {
 
 export function createShieldLayout(specimen: Specimen): ShieldLayout {
   const eye = getEyeBounds(specimen);
-  const smallLabials = createLabials(spaceEvenly(0.05, 0.88, 13), () => 0.87);
+  const smallLabials = createLabials(SMALL_LABIAL_EDGES, () => 0.87);
+  const pythonLabials = createLabials(SMALL_LABIAL_EDGES, x => 0.74 + 0.12 * x);
   switch (specimen.head.scalation) {
     case 'shields':
       return createColubridLayout(specimen, eye);
     case 'python':
       return {
-        upperJaw: [
-          createRostral(0.08),
-          ...createForehead(eye),
-          ...createLabials(spaceEvenly(0.05, 0.88, 13), x => 0.74 + 0.12 * x),
-        ],
+        upperJaw: [createRostral(0.08), ...createForehead(eye), ...pythonLabials],
         lowerJaw: createLowerJaw(15, 1.1).slice(0, -2),
       };
+    case 'beaded':
+      return { upperJaw: [createRostral(0.07), ...pythonLabials], lowerJaw: createLowerJaw(15, 1.1).slice(0, -2) };
     case 'granular':
       return { upperJaw: smallLabials, lowerJaw: createLowerJaw(14, 1.08).slice(0, -2) };
     case 'blind':
