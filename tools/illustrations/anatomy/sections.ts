@@ -27,8 +27,8 @@ function getRounding(distance: number, roundingLength: number): number {
 }
 
 /** Returns the relative radius of a tail that narrows into a thin terminal spine, at `remaining` from its tip. */
-function getSpinedTailFactor(remaining: number, tailLength: number): number {
-  const taper = Math.sin((Math.PI / 2) * clamp((remaining - 0.35) / (0.4 + tailLength * 0.85)));
+function getSpinedTailFactor(remaining: number, taperLength: number): number {
+  const taper = Math.sin((Math.PI / 2) * clamp((remaining - 0.35) / taperLength));
   return Math.max(taper, 0.3 * clamp(remaining, 1e-3, 0.8));
 }
 
@@ -49,11 +49,13 @@ export function getBodyRadius({ body, head, length }: Specimen, distance: number
       : lerp(1, body.ventRadius, rearFraction ** (1.3 / body.ventRadius));
   const tailFraction = clamp((distance - ventDistance) / tailLength);
   const remaining = length - distance;
+  // Blind and thread snakes, which have no ventral plates, stay cylindrical almost to the tip.
+  const taperLength = body.ventralWidth > 0 ? 0.4 + tailLength * 0.85 : 1.4;
   const tailFactors = {
     tapered: lerp(1, 0.09, 1 - (1 - tailFraction) ** 1.15) * getRounding(remaining, 0.2),
     abrupt: lerp(1, 0.25, tailFraction ** 1.3) * getRounding(remaining, 0.25),
     blunt: lerp(1, 0.7, tailFraction) * getRounding(remaining, 0.8),
-    spine: getSpinedTailFactor(remaining, tailLength),
+    spine: getSpinedTailFactor(remaining, taperLength),
     paddle: lerp(1, 0.25, smoothstep(0, 0.5, tailFraction)) * getRounding(remaining, 1.2),
   };
   return front * rear * tailFactors[body.tailTip];
