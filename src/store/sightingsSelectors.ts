@@ -78,10 +78,6 @@ export const selectSeenSpecies = createSelector([selectSeenSpeciesById], (seenSp
   ...seenSpeciesById.values(),
 ]);
 
-export function selectDistinctSpeciesCount(state: RootState): number {
-  return selectSeenSpeciesById(state).size;
-}
-
 export function selectLastSighting(state: RootState, speciesId: string): Sighting | undefined {
   return selectSeenSpeciesById(state).get(speciesId)?.lastSighting;
 }

@@ -59,7 +59,7 @@ describe('acceptance check 8: edit and delete', () => {
 
     await pressButton('Save');
 
-    expect(getSightingLabels()).toEqual(['Puff Adder, 9 Jan 2026, 10:42 · Skukuza, Under the woodpile']);
+    expect(getSightingLabels()).toEqual(['Puff Adder, 9 Jan, 10:42 · Skukuza, Under the woodpile']);
   });
 
   test('returns to the empty state after a confirmed delete', async () => {
@@ -78,9 +78,9 @@ describe('the list', () => {
     await renderMyList({ sightings: TWO_SPECIES });
 
     expect(getSightingLabels()).toEqual([
-      'Puff Adder, 9 Jan 2026, 10:42 · Skukuza, Sighting 0',
-      'Puff Adder, 9 Jan 2026, 09:42 · Skukuza, Sighting 1',
-      'Boomslang, 21 Dec 2025, 14:20 · Knysna',
+      'Puff Adder, 9 Jan, 10:42 · Skukuza, Sighting 0',
+      'Puff Adder, 9 Jan, 09:42 · Skukuza, Sighting 1',
+      'Boomslang, 21 Dec, 14:20 · Knysna',
     ]);
   });
 

@@ -1,6 +1,6 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { memo, type ReactElement } from 'react';
-import { appendPlace, formatDateAndPlace, formatSightingTitle } from '../../sightings/describeSighting';
+import { appendPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import { formatDayAndTime } from '../../sightings/formatDates';
 import type { Sighting } from '../../sightings/schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -39,6 +39,7 @@ export const SightingRow = memo(function SightingRow({
   const { isLargeText } = useTheme();
   const { species, displayName } = useDescribeSpecies()(sighting);
   const title = formatSightingTitle(displayName, sighting.count);
+  const dateAndPlace = appendPlace(formatDayAndTime(sighting.observedAt), sighting);
 
   return (
     <SwipeToReveal
@@ -57,7 +58,7 @@ export const SightingRow = memo(function SightingRow({
       <Touchable
         role="button"
         testID="sighting-row"
-        aria-label={[title, formatDateAndPlace(sighting), sighting.notes].filter(Boolean).join(', ')}
+        aria-label={[title, dateAndPlace, sighting.notes].filter(Boolean).join(', ')}
         accessibilityActions={DELETE_ACTIONS}
         onAccessibilityAction={() => onDelete(sighting)}
         // The release that ends a swipe is not a press.
@@ -66,7 +67,7 @@ export const SightingRow = memo(function SightingRow({
       >
         <SpeciesSummary species={species} title={title}>
           <AppText variant="small" color="textSecondary">
-            {appendPlace(formatDayAndTime(sighting.observedAt), sighting)}
+            {dateAndPlace}
           </AppText>
           {sighting.notes !== '' && (
             <AppText variant="caption" color="textSecondary" numberOfLines={1}>

@@ -16,7 +16,11 @@ export function useRevealSighting(
   const [highlightedId, setHighlightedId] = useState<string | null>(null);
   const scrollToSighting = useEffectEvent((sightingId: string) => {
     const index = items.findIndex(item => item.key === sightingId);
-    listRef.current?.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION, animated: false });
+    const visibleRange = listRef.current?.computeVisibleIndices();
+    // The rows at both ends of the range may be only partly visible.
+    if (visibleRange && (index <= visibleRange.startIndex || index >= visibleRange.endIndex)) {
+      listRef.current?.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION, animated: false });
+    }
   });
 
   useEffect(() => {

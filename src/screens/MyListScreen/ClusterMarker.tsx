@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
 import type { SightingCluster } from '../../sightings/clusterSightings';
-import { formatCount } from '../../sightings/formatCount';
 import { MAP_COLORS } from '../../theme/colors';
 import { MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 
@@ -21,11 +20,13 @@ export const ClusterMarker = memo(function ClusterMarker({
 }: ClusterMarkerProps): ReactElement {
   const { point, sightings } = cluster;
   const { placeText } = sightings[0];
+  const countText = sightings.length < 1000 ? String(sightings.length) : `${Math.floor(sightings.length / 1000)}k+`;
+  const label = `${countText} ${sightings.length === 1 ? 'sighting' : 'sightings'}`;
   return (
     <Touchable
       role="button"
       testID="sighting-marker"
-      aria-label={formatCount(sightings.length, 'sighting') + (placeText === '' ? '' : ` around ${placeText}`)}
+      aria-label={placeText === '' ? label : `${label} around ${placeText}`}
       onPress={() => onPress(cluster)}
       style={[
         styles.target,
@@ -34,7 +35,7 @@ export const ClusterMarker = memo(function ClusterMarker({
     >
       <View style={styles.disc}>
         <AppText variant="label" maxFontSizeMultiplier={1} numberOfLines={1} style={styles.count}>
-          {sightings.length < 1000 ? sightings.length : `${Math.floor(sightings.length / 1000)}k+`}
+          {countText}
         </AppText>
       </View>
     </Touchable>
@@ -65,6 +66,6 @@ const styles = StyleSheet.create({
     backgroundColor: MAP_COLORS.marker,
     boxShadow: '0 1px 3px #00000060',
   },
-  // The count has a fixed size, like the map's own labels. The marker's label and the list give it in full.
+  // The count has a fixed size, like the map's own labels. The list behind the marker shows it at the user's size.
   count: { fontSize: 11, color: MAP_COLORS.markerOutline },
 });

@@ -36,6 +36,8 @@ export const SpeciesField = memo(function SpeciesField({
   const species = speciesId === null ? undefined : findSpecies(speciesId);
   const reference = species ? createSpeciesReference(species) : storedSighting;
   const title = reference ? describeSpecies(reference).displayName : 'Which snake?';
+  const subtitle = reference ? reference.scientificName : 'Pick it from the guide';
+  const labelParts = [title, subtitle, species && DANGER_LABELS[species.dangerLevel]];
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -46,7 +48,7 @@ export const SpeciesField = memo(function SpeciesField({
     <Field label="Species" error={error}>
       <Touchable
         role="button"
-        aria-label={`Species: ${title}${species ? `, ${DANGER_LABELS[species.dangerLevel]}` : ''}`}
+        aria-label={`Species: ${labelParts.filter(Boolean).join(', ')}`}
         accessibilityHint={error ?? 'Opens the list of species'}
         onPress={openPicker}
         style={[fieldStyles.box, styles.button, error !== undefined && fieldStyles.invalid]}
@@ -58,7 +60,7 @@ export const SpeciesField = memo(function SpeciesField({
           placeholderIcon={reference ? undefined : Search}
         >
           <AppText variant={reference ? 'scientificName' : 'small'} color="textSecondary">
-            {reference ? reference.scientificName : 'Pick it from the guide'}
+            {subtitle}
           </AppText>
           {species && <DangerBadge level={species.dangerLevel} />}
         </SpeciesSummary>
