@@ -90,8 +90,8 @@ illustration:
       headMarks:
         - { type: collar, color: '#26201d', x: [2.3, 3.4], y: [0, 1.5] }
   images:
-    - { view: body, caption: 'Adults are heavy, and plain coppery or purplish brown to nearly black.' }
     - { view: hood, caption: 'A wide hood. The dark throat band stands out less as the snake darkens.' }
+    - { view: body, caption: 'Adults are heavy, and plain coppery or purplish brown to nearly black.' }
     - { view: body, form: banded, caption: 'The less common banded form is black with several broad yellow bands.' }
     - { view: hood, form: young, caption: 'Youngsters are yellowish, with dark scale edges and a black collar.' }
     - { view: head, caption: 'The head is much like that of a Snouted Cobra, so locality is the better guide.' }

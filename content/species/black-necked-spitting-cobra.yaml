@@ -78,8 +78,8 @@ illustration:
       headMarks:
         - { type: cap, color: '#24211f', x: [0, 3.6], y: [0, 1.5], blur: 0.3 }
   images:
-    - { view: body, caption: 'Unpatterned olive-brown, slate or black, and darkest on the neck.' }
     - { view: hood, caption: 'One deep black band covers the throat, with no broken bars below it.' }
+    - { view: body, caption: 'Unpatterned olive-brown, slate or black, and darkest on the neck.' }
     - { view: body, form: young, caption: 'Juveniles are paler, so the black head and neck stand out.' }
     - { view: head, caption: 'A broad, dark head with a rounded snout.' }
     - { view: scales, caption: 'Smooth, dark scales. The belly may be yellowish, clouded with grey.' }

@@ -102,8 +102,8 @@ illustration:
       headMarks:
         - { type: throat, color: '#3e2a1e', x: [2, 3.6] }
   images:
-    - { view: body, caption: 'The plain form is butter yellow to golden, and shiny.' }
     - { view: hood, caption: 'It stands its ground with a broad hood. Adults have no throat band.' }
+    - { view: body, caption: 'The plain form is butter yellow to golden, and shiny.' }
     - { view: body, form: speckled, caption: 'The speckled form, common in the Western Cape, is flecked with reddish brown.' }
     - { view: hood, form: speckled, caption: 'The flecks of the speckled form carry on over the hood and throat.' }
     - { view: body, form: copper, caption: 'Copper-brown snakes are easily taken for a Mole Snake when the hood is down.' }

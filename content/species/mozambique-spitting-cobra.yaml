@@ -87,8 +87,8 @@ illustration:
       layers:
         - { type: scaleMarks, part: edge, color: '#28221d', size: 0.2, opacity: 0.6, head: false }
   images:
-    - { view: body, caption: 'Olive-brown with a fine, dark net over the scales. It can spit without a hood.' }
     - { view: hood, caption: 'Ragged black bars and blotches cross a salmon-pink throat.' }
+    - { view: body, caption: 'Olive-brown with a fine, dark net over the scales. It can spit without a hood.' }
     - { view: head, caption: 'A blunt head, with the pale lip scales outlined in black.' }
     - { view: body, form: grey, caption: 'Some are slate grey, and the young are often a light olive-grey.' }
     - { view: scales, caption: 'Every scale is edged in black, and the belly is pinkish.' }

@@ -91,8 +91,8 @@ illustration:
         - { type: speckles, color: '#302a24', density: 0.3 }
         - { type: speckles, color: '#9c8e70', density: 0.12, head: false }
   images:
-    - { view: body, caption: 'The banded form is black with yellow or orange bands, and its scales are dull.' }
     - { view: hood, form: black, caption: 'White bars across a dark throat mark the Rinkhals. It can spit from this pose.' }
+    - { view: body, caption: 'The banded form is black with yellow or orange bands, and its scales are dull.' }
     - { view: body, form: black, caption: 'Highveld snakes are often plain, sooty black or dark brown.' }
     - { view: hood, caption: 'The banded form shows the same white throat bars when it rears.' }
     - { view: body, form: speckled, caption: 'Others are speckled olive or grey-brown, with a darker head.' }

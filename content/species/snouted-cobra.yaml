@@ -91,8 +91,8 @@ illustration:
         - { type: speckles, color: '#4e4a44', density: 0.2 }
         - { type: mottle, color: '#3c342c', across: [1, 1.3], density: 0.5, size: 0.4, head: false }
   images:
-    - { view: body, caption: 'Big and thickset. The plain form is usually yellowish grey or brown.' }
     - { view: hood, caption: 'A very broad hood, with one dark band across a mottled yellow throat.' }
+    - { view: body, caption: 'Big and thickset. The plain form is usually yellowish grey or brown.' }
     - { view: body, form: banded, caption: 'The banded form has 7 to 11 pale bands, each about half as wide as the gaps.' }
     - { view: hood, form: banded, caption: 'A banded snake reared up, with the yellow of the belly showing on the hood.' }
     - { view: body, form: dark, caption: 'Some plain adults are blue-black above.' }

@@ -144,8 +144,8 @@ export const illustrationSchema = z
   .superRefine(({ images, forms }, context) => {
     const addIssue = (message: string): void => context.addIssue({ code: 'custom', path: ['images'], message });
     const names = images.map(getImageName);
-    if (images[0]?.view !== 'body') {
-      addIssue('The first image must have view "body"');
+    if (images[0]?.view !== 'body' && images[0]?.view !== 'hood') {
+      addIssue('The first image must have view "body" or "hood"');
     }
     REQUIRED_VIEW_NAMES.filter(view => !images.some(image => image.view === view)).forEach(view =>
       addIssue(`No image has view "${view}"`),

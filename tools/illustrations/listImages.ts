@@ -27,7 +27,7 @@ export function getImageAsset(speciesId: string, image: ImageEntry): AssetPath {
   return `images/${getFileStem(speciesId)}_${getImageName(image)}.webp`;
 }
 
-/** Lists a species' images in carousel order. The first shows the whole body. */
+/** Lists a species' images in carousel order. The first shows the whole snake. */
 export function listSpeciesImages(speciesId: string, illustration: Illustration): SpeciesImage[] {
   return illustration.images.map(image => {
     const { description } = image.form ? illustration.forms[image.form] : illustration;
