@@ -54,5 +54,6 @@ textarea:focus {
  */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;
-  visibility: hidden;
+  content-visibility: hidden;
+  pointer-events: none;
 }

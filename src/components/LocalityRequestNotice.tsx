@@ -6,7 +6,10 @@ import type { LocalityRequest } from './useLocalityRequest';
 
 const FAILURE_TEXTS = {
   denied: { title: 'Location is off or not allowed', message: 'Turn it on in Settings, or choose the place yourself.' },
-  unavailable: { title: 'Location unavailable', message: 'Try again under open sky, or choose the place yourself.' },
+  unavailable: {
+    title: 'Location unavailable',
+    message: 'Check that location is on and try under open sky, or choose the place yourself.',
+  },
   outside_region: {
     title: 'You are outside the area this guide covers',
     message: 'Nothing is filtered by place. Snakes that are not in this guide may live here.',

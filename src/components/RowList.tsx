@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
+import { Keyboard } from 'react-native';
 
 /** About one row beyond each edge. Every mounted row renders again when a search or filter changes the list. */
 const DRAW_DISTANCE = 100;
@@ -16,7 +17,7 @@ export function RowList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashLis
       overrideProps={OVERRIDE_PROPS}
       maintainVisibleContentPosition={NO_ANCHORING}
       keyboardShouldPersistTaps="handled"
-      automaticallyAdjustKeyboardInsets
+      onScrollBeginDrag={Keyboard.dismiss}
       {...props}
     />
   );

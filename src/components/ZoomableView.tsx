@@ -16,11 +16,12 @@ const ZOOM_DURATION_MS = 200;
 interface ZoomableViewProps extends PropsWithChildren {
   /** Width divided by height of `children`, which are fitted inside the view. */
   aspectRatio: number;
-  onZoomChange?(isZoomed: boolean): void;
+  /** Called when a gesture ends. */
+  onScaleChange?(scale: number): void;
 }
 
 /** Fills its parent, and zooms `children` by pinch, pan and double tap on the UI thread. */
-export function ZoomableView({ aspectRatio, onZoomChange, children }: ZoomableViewProps): ReactElement {
+export function ZoomableView({ aspectRatio, onScaleChange, children }: ZoomableViewProps): ReactElement {
   const [viewport, setViewport] = useState({ width: 0, height: 0 });
   const [isZoomed, setIsZoomed] = useState(false);
   const transform = useSharedValue(IDENTITY_TRANSFORM);
@@ -28,7 +29,7 @@ export function ZoomableView({ aspectRatio, onZoomChange, children }: ZoomableVi
 
   function reportScale(scale: number): void {
     setIsZoomed(scale > 1);
-    onZoomChange?.(scale > 1);
+    onScaleChange?.(scale);
   }
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {

@@ -1,8 +1,7 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
-/** The width inside a `Screen`, known before the first layout. */
+/** The width inside a `Screen`, known before the first layout. Unlike the window, it excludes Android's side bar. */
 export function useSafeWidth(): number {
   const insets = useSafeAreaInsets();
-  return useWindowDimensions().width - insets.left - insets.right;
+  return useSafeAreaFrame().width - insets.left - insets.right;
 }

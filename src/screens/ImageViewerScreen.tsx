@@ -33,7 +33,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
     return (
       <ZoomableView
         aspectRatio={IMAGE_ASPECT_RATIO}
-        onZoomChange={isZoomed => setZoomedIndexes(current => ({ ...current, [pageIndex]: isZoomed }))}
+        onScaleChange={scale => setZoomedIndexes(current => ({ ...current, [pageIndex]: scale > 1 }))}
       >
         <PhotoImage photo={photos[pageIndex]} />
       </ZoomableView>

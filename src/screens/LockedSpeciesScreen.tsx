@@ -26,7 +26,7 @@ export function LockedSpeciesScreen({ navigation, route }: StackScreenProps<'Loc
         </View>
       </View>
       <DangerSummary species={species} />
-      <DangerousLookAlikeNotice species={species} />
+      <DangerousLookAlikeNotice speciesList={[species]} />
       <AppText color="textSecondary">
         This free edition covers {unlockedSpecies.length} of the best-known snakes. The full edition has pictures, maps
         and accounts of all {catalog.species.length}.

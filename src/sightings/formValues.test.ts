@@ -6,6 +6,7 @@ import {
   hasFormChanges,
   setCoordinateText,
   setHemisphere,
+  splitTypedPair,
 } from './formValues';
 
 const emptyValues = createNewFormValues('puff-adder');
@@ -83,4 +84,19 @@ test.each([
   ['33.9 S', 'south', '33.9 S'],
 ] as const)('rewrites %j for %s as %j', (latitudeText, hemisphere, expected) => {
   expect(setHemisphere({ ...emptyValues, latitudeText }, hemisphere).latitudeText).toBe(expected);
+});
+
+test('keeps a typed latitude in degrees, minutes and seconds as one coordinate', () => {
+  const values = { ...createNewFormValues(null), latitudeText: 'S 25 45 30' };
+
+  expect(splitTypedPair(values)).toEqual(values);
+});
+
+test('keeps the latitude when a longitude in degrees, minutes and seconds is pasted', () => {
+  const values = { ...createNewFormValues(null), latitudeText: '-25.7' };
+
+  expect(setCoordinateText(values, 'longitude', '28 22 27 E')).toMatchObject({
+    latitudeText: '-25.7',
+    longitudeText: '28 22 27 E',
+  });
 });

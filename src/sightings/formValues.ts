@@ -62,9 +62,14 @@ function setCoordinates(values: SightingFormValues, { lat, lng }: Coordinates): 
   return { ...values, latitudeText: String(lat), longitudeText: String(lng), accuracyMeters: null };
 }
 
+/** Text that is one valid coordinate, such as `S 25 45 30`, is never taken for a pair. */
+function parseUnambiguousPair(text: string, axis: Axis): Coordinates | null {
+  return parseCoordinate(text, axis) === null ? parseCoordinatePair(text) : null;
+}
+
 /** Fills both fields from a pair that was typed into the latitude field while the longitude field is empty. */
 export function splitTypedPair(values: SightingFormValues): SightingFormValues {
-  const pair = values.longitudeText.trim() === '' ? parseCoordinatePair(values.latitudeText) : null;
+  const pair = values.longitudeText.trim() === '' ? parseUnambiguousPair(values.latitudeText, 'latitude') : null;
   return pair ? setCoordinates(values, pair) : values;
 }
 
@@ -83,7 +88,7 @@ function isSingleKeystroke(previousText: string, text: string): boolean {
  */
 export function setCoordinateText(values: SightingFormValues, axis: Axis, text: string): SightingFormValues {
   const fieldName = axis === 'latitude' ? 'latitudeText' : 'longitudeText';
-  const pair = isSingleKeystroke(values[fieldName], text) ? null : parseCoordinatePair(text);
+  const pair = isSingleKeystroke(values[fieldName], text) ? null : parseUnambiguousPair(text, axis);
   return pair ? setCoordinates(values, pair) : { ...values, [fieldName]: text, accuracyMeters: null };
 }
 

@@ -1,4 +1,5 @@
 import minBy from 'lodash/minBy';
+import sortBy from 'lodash/sortBy';
 import { getDistanceToRingsKm, isNearRings } from './ringDistance';
 import type { Area, Geography, Position, Species } from './schema';
 
@@ -17,8 +18,18 @@ export function isInRegion(geography: Geography, position: Position): boolean {
   return isNearRings(geography.region, position, BORDER_TOLERANCE_KM);
 }
 
-function findNearestArea(areas: Area[], position: Position): Area | null {
-  return minBy(areas, area => getDistanceToRingsKm(area.rings, position, AREA_SEARCH_RADIUS_KM)) ?? null;
+function findNearestArea(areas: Area[], position: Position, searchRadiusKm: number): Area | null {
+  return minBy(areas, area => getDistanceToRingsKm(area.rings, position, searchRadiusKm)) ?? null;
+}
+
+/** Returns the country that contains `position`, or else the nearest one. */
+export function findNearestCountry(geography: Geography, position: Position, searchRadiusKm = Infinity): Area | null {
+  // Rings have no holes, so South Africa's ring contains Lesotho. A tie goes to the first area, hence this order.
+  const countries = sortBy(
+    geography.areas.filter(area => area.kind === 'country'),
+    area => area.countryCode === 'ZA',
+  );
+  return findNearestArea(countries, position, searchRadiusKm);
 }
 
 /** Returns the province in South Africa, the country elsewhere in the region, and `null` outside the region. */
@@ -26,14 +37,9 @@ export function findArea(geography: Geography, position: Position): Area | null 
   if (!isInRegion(geography, position)) {
     return null;
   }
-  // Rings have no holes, so South Africa's ring contains Lesotho. A tie goes to the first area, hence this order.
-  const countries = geography.areas.filter(area => area.kind === 'country');
-  const country = findNearestArea(
-    [...countries.filter(area => area.countryCode !== 'ZA'), ...countries.filter(area => area.countryCode === 'ZA')],
-    position,
-  );
+  const country = findNearestCountry(geography, position, AREA_SEARCH_RADIUS_KM);
   const provinces = geography.areas.filter(
     area => area.kind === 'province' && area.countryCode === country?.countryCode,
   );
-  return findNearestArea(provinces, position) ?? country;
+  return findNearestArea(provinces, position, AREA_SEARCH_RADIUS_KM) ?? country;
 }

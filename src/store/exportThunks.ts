@@ -58,13 +58,17 @@ export function exportSightings(): AppThunk<Promise<ExportResult>> {
     }
     const text = await runBatches(formatSightingsCsv(sightings, catalog.species));
     const outcome = await writeAndSend(services, `snake-sightings-${getDeviceDate()}.csv`, text, 'My snake sightings');
+    if (outcome.status === 'failed' || outcome.status === 'cancelled') {
+      return outcome;
+    }
+    // The export of a partly read list is never recorded as a backup.
+    if (!isComplete) {
+      return { status: 'failed', message: 'The file holds only the sightings that could be read, not your whole list' };
+    }
     if (outcome.status === 'unknown') {
-      // The export of a partly read list is never recorded, so it needs no confirmation.
-      return isComplete ? { status: 'unknown', exportedAt } : { status: 'cancelled' };
+      return { status: 'unknown', exportedAt };
     }
-    if (outcome.status === 'sent' && isComplete) {
-      await dispatch(confirmExportSent(exportedAt));
-    }
+    await dispatch(confirmExportSent(exportedAt));
     return outcome;
   };
 }

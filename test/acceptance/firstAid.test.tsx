@@ -84,6 +84,14 @@ describe('calling', () => {
     expect(screen.getByText('Dial 10177 on a phone.')).toBeOnTheScreen();
   });
 
+  test('preselects Mozambique north of the Zambezi', async () => {
+    await renderFirstAid({ getFix: createFixProvider(LOCATIONS.nampula) });
+
+    await pressButton('Show my coordinates');
+
+    expect(screen.getByRole('button', { name: 'Country: Mozambique' })).toBeOnTheScreen();
+  });
+
   test('preselects the country of an earlier fix', async () => {
     await renderApp({ getFix: createFixProvider(LOCATIONS.gaborone) });
     await pressControl('checkbox', 'Near me');
@@ -111,6 +119,18 @@ describe('coordinates', () => {
     await pressButton('Bitten?');
 
     expect(screen.getByText('24.99000° South')).toBeOnTheScreen();
+  });
+
+  test('are marked as old when they cannot be updated', async () => {
+    const getFix = createFixProvider(LOCATIONS.capeTown);
+    await renderApp({ getFix });
+    await pressControl('checkbox', 'Near me');
+    getFix.mockResolvedValue({ status: 'unavailable' });
+    await advanceTime(3_600_000);
+
+    await pressButton('Bitten?');
+
+    expect(screen.getByText('This is your last known position')).toBeOnTheScreen();
   });
 
   test('give way to other advice when location is denied', async () => {

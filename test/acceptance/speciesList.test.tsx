@@ -66,6 +66,14 @@ describe('search', () => {
     expect(getRowLabels()[0]).toBe('Puff Adder, Bitis arietans, Dangerous, Also known as Pofadder');
   });
 
+  test('names the dangerous look-alikes when a description matches only harmless names', async () => {
+    await renderApp();
+
+    await searchFor('green snake');
+
+    expect(screen.getByText(/Boomslang, Green Mamba/)).toBeOnTheScreen();
+  });
+
   test('says when the results are near spellings', async () => {
     await renderApp();
 
@@ -137,7 +145,9 @@ describe('filters', () => {
 test('jumps to a letter from the index', async () => {
   await renderApp();
 
-  fireEvent(screen.getByLabelText('Jump to letter'), 'responderGrant', { nativeEvent: { locationY: 10_000 } });
+  fireEvent(screen.getByLabelText('Jump to letter'), 'responderGrant', {
+    nativeEvent: { locationY: 10_000, pageY: 10_200 },
+  });
   await advanceTime();
 
   expect(getRowNames()).toContain('Zambezi Blind Snake');

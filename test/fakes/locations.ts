@@ -10,6 +10,7 @@ export const LOCATIONS = {
   windhoek: [17.08, -22.56],
   // Inside the editor's bounding box, but north of the Zambezi.
   lusaka: [28.28, -15.42],
+  nampula: [39.27, -15.12],
 } satisfies Record<string, Position>;
 
 export function createFixProvider([longitude, latitude]: Position) {

@@ -37,6 +37,7 @@ async function compareLookAlikes(page: Page): Promise<void> {
 export const GUIDE_SCENES: Scenes = {
   species: {},
   'species-search': { show: page => searchFor(page, 'spoegkobra') },
+  'species-only-harmless': { show: page => searchFor(page, 'green snake') },
   'species-long-name': { show: page => searchFor(page, 'mozambique spitting') },
   'species-near-spelling': { show: page => searchFor(page, 'boomslnag') },
   'species-no-results': { show: page => searchFor(page, 'xqzwv') },
@@ -51,7 +52,7 @@ export const GUIDE_SCENES: Scenes = {
   'detail-text': createDetailScene('Cape Cobra', createScrollStep('Identification')),
   'detail-similar': createDetailScene('Cape Cobra', createScrollStep('Similar species')),
   'image-viewer': createDetailScene('Puff Adder', createPressStep(/^Image 1 of/)),
-  'map-viewer': createDetailScene('Rinkhals', createPressStep('Enlarge the range map')),
+  'map-viewer': createDetailScene('Rinkhals', createPressStep(/^Map of the approximate range/)),
   identify: { show: createTabStep('Identify') },
   'identify-chosen': { query: CAPE_TOWN, show: chainSteps(describeCobra, createScrollStep('Where')) },
   'identify-length': { query: CAPE_TOWN, show: chainSteps(describeCobra, createScrollStep('Length')) },

@@ -3,7 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EMERGENCY_NUMBERS, getCallUrl } from '../../firstAid/emergencyNumbers';
-import { findArea } from '../../species/rangeLookup';
+import { findArea, findNearestCountry } from '../../species/rangeLookup';
 import type { CountryCode } from '../../species/schema';
 import { useAppSelector } from '../../store/hooks';
 import { selectLastFix } from '../../store/locationSlice';
@@ -32,7 +32,9 @@ export function CallSection(): ReactElement {
   const [undialledNumber, setUndialledNumber] = useState<string | null>(null);
 
   const fixArea = useMemo(() => fix && findArea(geography, [fix.longitude, fix.latitude]), [geography, fix]);
-  const countryCode = chosenCountryCode ?? fixArea?.countryCode ?? DEFAULT_COUNTRY_CODE;
+  // Northern Mozambique is outside the guide's region, but has Mozambique's numbers.
+  const fixCountry = fixArea ?? (fix && findNearestCountry(geography, [fix.longitude, fix.latitude]));
+  const countryCode = chosenCountryCode ?? fixCountry?.countryCode ?? DEFAULT_COUNTRY_CODE;
   const countries = geography.areas
     .filter(area => area.kind === 'country')
     .map(area => ({ value: area.countryCode, label: area.name }));
@@ -61,7 +63,7 @@ export function CallSection(): ReactElement {
       {fix && !fixArea && (
         <Notice
           tone="warning"
-          message="You seem to be outside the area this guide covers. These numbers may not work."
+          message="You seem to be outside the area this guide covers. Check that the country is right."
         />
       )}
       {EMERGENCY_NUMBERS[countryCode].map(({ number, service }) => (

@@ -12,6 +12,7 @@ import { Card } from '../Card';
 import { Notice } from '../Notice';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 
+const MAX_CURRENT_FIX_AGE_MS = 5 * 60_000;
 const FAILURE_TITLES = { denied: 'Location is off or not allowed', unavailable: 'Location unavailable' };
 
 export function CoordinatesCard(): ReactElement {
@@ -38,6 +39,9 @@ export function CoordinatesCard(): ReactElement {
       <AppText role="heading" variant="overline" color="textSecondary">
         Your position, to read out
       </AppText>
+      {fix && currentTimeMs - fix.receivedAtMs > MAX_CURRENT_FIX_AGE_MS && (
+        <Notice tone="warning" title="This is your last known position" message="Update it if you have moved." />
+      )}
       {fix && (
         <View accessible>
           {formatSpokenCoordinates(fix.latitude, fix.longitude).map(line => (

@@ -11,7 +11,7 @@ import { selectSettings } from '../../store/settingsSlice';
 import { selectIsExportReminderDue, selectSightings } from '../../store/sightingsSelectors';
 import type { CsvExport } from './useCsvExport';
 
-const BANNER_MESSAGE = 'This list lives only on this device. Export it regularly';
+export const BANNER_MESSAGE = 'This list lives only on this device. Export it regularly';
 
 function formatBannerMessage(lastExportAt: string | null): string {
   return lastExportAt === null

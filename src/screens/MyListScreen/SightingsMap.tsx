@@ -15,10 +15,11 @@ import { selectFilteredSightings, selectLoadFailureMessage } from '../../store/s
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { BANNER_MESSAGE } from './BackupNotices';
 import { ClusterMarker } from './ClusterMarker';
 
-/** The magnification that the markers of a zoomed map are sized and spaced for. */
-const ZOOMED_SCALE = 2.5;
+/** Zooming in further splits no more markers, which bounds their number. */
+const MAX_CLUSTERING_SCALE = 2.5;
 /** A wider map gets no more markers than one of this width. */
 const MAX_CLUSTERING_WIDTH = 480;
 
@@ -38,10 +39,11 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
   const openEditor = useOpenEditor();
   const sightings = useAppSelector(state => selectFilteredSightings(state, filterSpeciesId));
   const failureMessage = useAppSelector(selectLoadFailureMessage);
-  const [isZoomed, setIsZoomed] = useState(false);
-  const mapScale = useDeferredValue(isZoomed) ? ZOOMED_SCALE : 1;
+  const [gestureScale, setGestureScale] = useState(1);
+  const mapScale = useDeferredValue(gestureScale);
   const [mapWidth, setMapWidth] = useState(0);
-  const minDistance = MIN_TARGET_SIZE / clamp(mapWidth, MIN_TARGET_SIZE, MAX_CLUSTERING_WIDTH) / mapScale;
+  const minDistance =
+    MIN_TARGET_SIZE / clamp(mapWidth, MIN_TARGET_SIZE, MAX_CLUSTERING_WIDTH) / Math.min(mapScale, MAX_CLUSTERING_SCALE);
   const clustered = useMemo(() => clusterSightings(sightings, minDistance), [sightings, minDistance]);
   const mappedCount = sightings.length - clustered.noCoordinatesCount - clustered.offMapCount;
 
@@ -63,7 +65,7 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
         onLayout={({ nativeEvent }) => setMapWidth(fitContent(nativeEvent.layout, MAP_ASPECT_RATIO).width)}
         style={styles.frame}
       >
-        <ZoomableView aspectRatio={MAP_ASPECT_RATIO} onZoomChange={setIsZoomed}>
+        <ZoomableView aspectRatio={MAP_ASPECT_RATIO} onScaleChange={setGestureScale}>
           <RegionMap>
             {clustered.clusters.map(cluster => (
               <ClusterMarker
@@ -81,6 +83,9 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
           <AppText variant="smallStrong">{formatCount(mappedCount, 'sighting')} on the map</AppText>
           <AppText variant="caption" color="textSecondary">
             {describeOmissions(clustered)}
+          </AppText>
+          <AppText variant="caption" color="textSecondary">
+            {BANNER_MESSAGE}.
           </AppText>
           {failureMessage !== null && (
             <AppText variant="caption" color="dangerous">

@@ -36,7 +36,7 @@ export const Carousel = memo(function Carousel({ species }: { species: Species }
         onPress={() => navigation.navigate('ImageViewer', { speciesId: species.id, initialIndex: pageIndex })}
         style={{ height }}
       >
-        <PhotoImage photo={photos[pageIndex]} />
+        <PhotoImage photo={photos[pageIndex]} isDecorative />
       </Touchable>
     );
   }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { RangeMap } from '../../components/RangeMap';
 import { RangeNote } from '../../components/RangeNote';
 import { Section } from '../../components/Section';
@@ -12,10 +13,13 @@ export function RangeSection({ species }: { species: Species }): ReactElement {
     <Section title="Where it lives">
       <Touchable
         role="button"
-        aria-label="Enlarge the range map"
+        aria-label={`Map of the approximate range of the ${species.commonName}`}
+        accessibilityHint="Opens the map full screen"
         onPress={() => navigation.navigate('MapViewer', { speciesId: species.id })}
       >
-        <RangeMap species={species} />
+        <View aria-hidden>
+          <RangeMap species={species} />
+        </View>
       </Touchable>
       <RangeNote />
     </Section>

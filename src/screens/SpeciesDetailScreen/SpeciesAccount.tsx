@@ -34,7 +34,7 @@ export const SpeciesAccount = memo(function SpeciesAccount({ species }: { specie
           </AppText>
         </View>
         <DangerSummary species={species} />
-        <DangerousLookAlikeNotice species={species} />
+        <DangerousLookAlikeNotice speciesList={[species]} />
       </View>
       <Section title="Key features">
         <BulletList items={species.keyFeatures} icon={Eye} />

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { createThemedStyles } from '../../theme/createThemedStyles';
@@ -19,6 +19,7 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
   const [measuredHeight, setMeasuredHeight] = useState<number | null>(null);
   const [selectedIndex, setSelectedIndex] = useState(0);
   const [isDragging, setIsDragging] = useState(false);
+  const stripPageY = useRef(0);
   const maxHeight = letters.length * LETTER_HEIGHT;
   const letterHeight = (measuredHeight ?? maxHeight) / letters.length;
   // A short strip shows only every second or third letter.
@@ -32,8 +33,14 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
     }
   }
 
-  function handleTouch({ nativeEvent }: GestureResponderEvent): void {
-    selectIndex(Math.floor(nativeEvent.locationY / letterHeight));
+  // On Android, `locationY` is relative to another view once the finger drifts off the strip.
+  function handleDrag({ nativeEvent }: GestureResponderEvent): void {
+    selectIndex(Math.floor((nativeEvent.pageY - stripPageY.current) / letterHeight));
+  }
+
+  function startDrag(event: GestureResponderEvent): void {
+    stripPageY.current = event.nativeEvent.pageY - event.nativeEvent.locationY;
+    handleDrag(event);
     setIsDragging(true);
   }
 
@@ -45,7 +52,7 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
     <View style={styles.column}>
       <View
         accessible
-        role="slider"
+        accessibilityRole="adjustable"
         aria-label="Jump to letter"
         aria-valuemin={0}
         aria-valuemax={letters.length - 1}
@@ -56,8 +63,8 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
         onLayout={({ nativeEvent }) => setMeasuredHeight(nativeEvent.layout.height || null)}
         onStartShouldSetResponder={() => true}
         onResponderTerminationRequest={() => false}
-        onResponderGrant={handleTouch}
-        onResponderMove={handleTouch}
+        onResponderGrant={startDrag}
+        onResponderMove={handleDrag}
         onResponderRelease={() => setIsDragging(false)}
         onResponderTerminate={() => setIsDragging(false)}
         style={[styles.strip, { maxHeight }]}

@@ -3,6 +3,7 @@ import type { ListRenderItem } from '@shopify/flash-list';
 import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNotice';
 import { RowList } from '../../components/RowList';
 import { getSearchNote, NearSpellingNotice } from '../../components/searchFeedback';
 import { SpeciesRow } from '../../components/SpeciesRow';
@@ -15,6 +16,16 @@ import { useTheme } from '../../theme/ThemeProvider';
 import { LetterIndex } from './LetterIndex';
 
 const MIN_INDEXED_SPECIES_COUNT = 20;
+
+/** A search for "green snake" finds only harmless species, so the list names the dangerous ones that look like them. */
+function SearchNotices({ matches }: { matches: NameMatch[] }): ReactElement {
+  return (
+    <>
+      <NearSpellingNotice matches={matches} />
+      <DangerousLookAlikeNotice speciesList={matches.map(match => match.species)} style={styles.notice} />
+    </>
+  );
+}
 
 interface SpeciesListProps {
   matches: NameMatch[];
@@ -61,7 +72,7 @@ export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }
         overrideItemLayout={(layout, item) => {
           layout.span = isLetterHeading(item) ? columnCount : 1;
         }}
-        ListHeaderComponent={<NearSpellingNotice matches={matches} />}
+        ListHeaderComponent={isAlphabetical ? null : <SearchNotices matches={matches} />}
         ListFooterComponent={
           <AppText variant="caption" color="textSecondary" style={styles.count}>
             {matches.length} species
@@ -80,6 +91,7 @@ export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }
 const styles = StyleSheet.create({
   container: { flex: 1 },
   content: { paddingLeft: SPACING.lg, paddingRight: MIN_TARGET_SIZE - SPACING.lg },
+  notice: { marginBottom: SPACING.sm },
   letter: { paddingTop: SPACING.md, paddingBottom: 2 },
   count: { padding: SPACING.xl, textAlign: 'center' },
 });

@@ -93,6 +93,15 @@ describe('on Android', () => {
     expect(await requestFixWithTimers()).toEqual(createFoundResult(900));
   });
 
+  test('returns the network fix before the timeout after a slow answer to the prompt', async () => {
+    mockProviders({ network: createPosition(900) });
+    const grantPermissions = PermissionsAndroid.requestMultiple;
+    PermissionsAndroid.requestMultiple = () =>
+      new Promise(resolve => setTimeout(resolve, 4_000)).then(grantPermissions);
+
+    expect(await requestFixWithTimers()).toEqual(createFoundResult(900));
+  });
+
   test('uses the coarse fix when only approximate location is granted', async () => {
     mockPermissionPrompt([COARSE]);
 
@@ -165,6 +174,12 @@ describe('on iOS', () => {
 
     expect(await requestFixWithTimers()).toEqual(createFoundResult(12));
     expect(geolocation.clearWatch.mock.calls).toEqual([[WATCH_ID]]);
+  });
+
+  test('uses an approximate position that is some minutes old', async () => {
+    mockLocationEvents(createPosition(3_000, 600_000));
+
+    expect(await getFix()).toEqual(createFoundResult(3_000));
   });
 
   test('stops watching when no current position arrives', async () => {

@@ -4,13 +4,18 @@ import { FIX_TIMEOUT_MS, type FixResult } from '../services';
 
 /** Shorter than the caller's timeout, so that a network fix can still be returned after GPS times out. */
 const ANDROID_TIMEOUT_MS = FIX_TIMEOUT_MS - 1_000;
+const ANDROID_MIN_TIMEOUT_MS = 1_000;
 const IOS_MAX_POSITION_AGE_MS = 5_000;
+/** With approximate permission, iOS updates the position only a few times an hour. */
+const IOS_MAX_APPROXIMATE_POSITION_AGE_MS = 20 * 60_000;
+const IOS_MIN_APPROXIMATE_ACCURACY_METERS = 1_000;
 
 export function getFix(): Promise<FixResult> {
   return Platform.OS === 'android' ? getAndroidFix() : getIosFix();
 }
 
 async function getAndroidFix(): Promise<FixResult> {
+  const deadlineMs = Date.now() + ANDROID_TIMEOUT_MS;
   const accuracy = await requestAndroidPermission();
   if (accuracy === null) {
     return { status: 'denied' };
@@ -18,12 +23,14 @@ async function getAndroidFix(): Promise<FixResult> {
   // Without skipPermissionRequests, the library prompts again whenever only approximate location is granted.
   Geolocation.setRNConfiguration({ skipPermissionRequests: true, locationProvider: 'android' });
 
+  // The caller's timeout has been running during the permission prompt.
+  const timeoutMs = Math.max(ANDROID_MIN_TIMEOUT_MS, deadlineMs - Date.now());
   // The library queries one provider per request: GPS works offline, and the network provider works indoors.
-  const networkResult = getAndroidProviderFix({ enableHighAccuracy: false });
+  const networkResult = getAndroidProviderFix({ enableHighAccuracy: false, timeout: timeoutMs });
   if (accuracy === 'approximate') {
     return networkResult;
   }
-  const gpsResult = await getAndroidProviderFix({ enableHighAccuracy: true });
+  const gpsResult = await getAndroidProviderFix({ enableHighAccuracy: true, timeout: timeoutMs });
   return gpsResult.status === 'found' ? gpsResult : networkResult;
 }
 
@@ -39,13 +46,13 @@ async function requestAndroidPermission(): Promise<'precise' | 'approximate' | n
   return (await PermissionsAndroid.check(ACCESS_COARSE_LOCATION)) ? 'approximate' : null;
 }
 
-function getAndroidProviderFix({ enableHighAccuracy }: { enableHighAccuracy: boolean }): Promise<FixResult> {
+function getAndroidProviderFix(options: { enableHighAccuracy: boolean; timeout: number }): Promise<FixResult> {
   return new Promise(resolve => {
     Geolocation.getCurrentPosition(
       position => resolve(convertPosition(position)),
       error => resolve(convertError(error)),
       // maximumAge defaults to infinity, which returns the previous sighting's position.
-      { enableHighAccuracy, maximumAge: 0, timeout: ANDROID_TIMEOUT_MS },
+      { ...options, maximumAge: 0 },
     );
   });
 }
@@ -84,7 +91,9 @@ function waitForIosFix(): Promise<FixResult> {
 
 /** Core Location marks invalid coordinates with a negative accuracy. */
 function isCurrentPosition({ coords, timestamp }: GeolocationResponse): boolean {
-  return coords.accuracy >= 0 && Date.now() - timestamp <= IOS_MAX_POSITION_AGE_MS;
+  const isApproximate = coords.accuracy >= IOS_MIN_APPROXIMATE_ACCURACY_METERS;
+  const maxAgeMs = isApproximate ? IOS_MAX_APPROXIMATE_POSITION_AGE_MS : IOS_MAX_POSITION_AGE_MS;
+  return coords.accuracy >= 0 && Date.now() - timestamp <= maxAgeMs;
 }
 
 function convertPosition({ coords: { latitude, longitude, accuracy } }: GeolocationResponse): FixResult {
