@@ -23,7 +23,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react-native-a11y/basic'],
   plugins: ['import'],
-  ignorePatterns: ['out/', 'android/', 'ios/'],
+  ignorePatterns: ['out/', 'android/', 'ios/', '!.eslintrc.js'],
   settings: { 'import/resolver': { node: { extensions: ['.js', '.ts', '.tsx'] } } },
   rules: {
     // Hints are for controls whose label leaves the result unclear, not for every label.

@@ -1,5 +1,9 @@
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
-  // zod uses `export * as`, which the preset does not transform. The worklets plugin must be last.
-  plugins: ['@babel/plugin-transform-export-namespace-from', 'react-native-worklets/plugin'],
+  plugins: [
+    // Memoizes components and hooks. It must be first.
+    'babel-plugin-react-compiler',
+    // It must be last.
+    'react-native-worklets/plugin',
+  ],
 };

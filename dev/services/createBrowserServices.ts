@@ -17,7 +17,7 @@ export function createBrowserServices(options: URLSearchParams): Services {
       }
       window.open(url, '_blank', 'noopener');
     },
-    openSettings: async () => window.alert("On a phone this opens Nyoka's settings. Here, use the site's permissions."),
+    openSettings: async () => console.info("The preview has no system settings. Use the browser's site permissions."),
     // The preview has no splash screen.
     hideSplashScreen: async () => {},
     DateTimePicker: BrowserDateTimePicker,

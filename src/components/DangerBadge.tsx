@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Leaf from 'lucide-react-native/icons/leaf';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DANGER_LABELS } from '../species/labels';
 import type { DangerLevel } from '../species/schema';
@@ -18,7 +18,7 @@ export const DANGER_ICONS: Record<DangerLevel, LucideIcon> = {
   harmless: Leaf,
 };
 
-export const DangerBadge = memo(function DangerBadge({ level }: { level: DangerLevel }): ReactElement {
+export function DangerBadge({ level }: { level: DangerLevel }): ReactElement {
   const { colors } = useTheme();
   const { foreground, background } = DANGER_TONES[level];
   return (
@@ -29,7 +29,7 @@ export const DangerBadge = memo(function DangerBadge({ level }: { level: DangerL
       </AppText>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   badge: {

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { ColorRole } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
@@ -10,9 +10,9 @@ interface IconProps {
 }
 
 /** A decorative icon. The control or text beside it carries the label. */
-export const Icon = memo(function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+export function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
   const { colors } = useTheme();
   return <Glyph aria-hidden color={colors[color]} size={size} style={FIXED_SIZE} />;
-});
+}
 
 const FIXED_SIZE = { flexShrink: 0 };

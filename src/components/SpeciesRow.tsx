@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DANGER_LABELS } from '../species/labels';
 import type { Species } from '../species/schema';
@@ -21,7 +21,7 @@ interface SpeciesRowProps {
   onPress(species: Species): void;
 }
 
-export const SpeciesRow = memo(function SpeciesRow({ species, note, onPress }: SpeciesRowProps): ReactElement {
+export function SpeciesRow({ species, note, onPress }: SpeciesRowProps): ReactElement {
   const isLocked = useGuide().isLocked(species);
   const { isLargeText } = useTheme();
   const labelParts = [species.commonName, species.scientificName, DANGER_LABELS[species.dangerLevel], note];
@@ -53,7 +53,7 @@ export const SpeciesRow = memo(function SpeciesRow({ species, note, onPress }: S
       </View>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },

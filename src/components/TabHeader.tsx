@@ -1,5 +1,5 @@
 import Settings from 'lucide-react-native/icons/settings';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStackNavigation } from '../navigation/routes';
@@ -9,7 +9,7 @@ import { AppText } from './AppText';
 import { BittenButton } from './BittenButton';
 import { IconButton } from './IconButton';
 
-export const TabHeader = memo(function TabHeader({ title }: { title: string }): ReactElement {
+export function TabHeader({ title }: { title: string }): ReactElement {
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const { isLargeText } = useTheme();
@@ -24,7 +24,7 @@ export const TabHeader = memo(function TabHeader({ title }: { title: string }): 
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   header: {

@@ -112,6 +112,15 @@ describe('after a partial read', () => {
     expect(Object.fromEntries(app.storage.entries)).toEqual(entries);
   });
 
+  test('does not report the export as a backup of the whole list', async () => {
+    const app = await launchStore({ storage: createFakeStorage(entries) });
+
+    expect(await app.dispatch(exportSightings())).toEqual({
+      status: 'failed',
+      message: expect.stringContaining('only the sightings that could be read'),
+    });
+  });
+
   test('exports each stored string unparsed, and names the unreadable keys', async () => {
     const storage = createFakeStorage({ ...entries, 'sightings.2': '[]' });
     storage.unreadableKeys.add('sightings.2');

@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { appendPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import { formatDayAndTime } from '../../sightings/formatDates';
 import type { Sighting } from '../../sightings/schema';
@@ -27,7 +27,7 @@ interface SightingRowProps {
   onSwipe(sightingId: string | null): void;
 }
 
-export const SightingRow = memo(function SightingRow({
+export function SightingRow({
   sighting,
   isHighlighted,
   isSwiped,
@@ -78,7 +78,7 @@ export const SightingRow = memo(function SightingRow({
       </Touchable>
     </SwipeToReveal>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   row: {

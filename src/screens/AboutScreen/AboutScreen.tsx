@@ -47,17 +47,17 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
             the app deletes the list, and a phone backup does not include it, so export it and keep the file elsewhere.
           </AppText>
         </Section>
-        <Section title="How far to trust this guide">
-          <AppText>
-            The text is original: it is not an edition of any published book. It was written by an AI model and checked
-            against the tables credited below. It has not yet been reviewed by a herpetologist or a clinician.
-          </AppText>
-          <AppText>
-            Danger levels, colours and other traits are model-labelled, and ranges are approximate. Snakes vary more
-            than any guide can show, so never touch or approach one because of what you read here.
-          </AppText>
-        </Section>
         <Deferred>
+          <Section title="How far to trust this guide">
+            <AppText>
+              The text is original: it is not an edition of any published book. It was written by an AI model and
+              checked against the tables credited below. It has not yet been reviewed by a herpetologist or a clinician.
+            </AppText>
+            <AppText>
+              Danger levels, colours and other traits are model-labelled, and ranges are approximate. Snakes vary more
+              than any guide can show, so never touch or approach one because of what you read here.
+            </AppText>
+          </Section>
           <Section title="Image credits">
             <AppText>
               The illustrations are Nyoka’s own, computer-drawn from a description of each species. They are not

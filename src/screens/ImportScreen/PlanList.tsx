@@ -1,4 +1,4 @@
-import { memo, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -79,13 +79,7 @@ function renderPlanItem({ item }: { item: PlanItem }): ReactElement {
   }
 }
 
-export const PlanList = memo(function PlanList({
-  fileName,
-  plan,
-}: {
-  fileName: string;
-  plan: ImportPlan;
-}): ReactElement {
+export function PlanList({ fileName, plan }: { fileName: string; plan: ImportPlan }): ReactElement {
   const items = useMemo(() => createPlanItems(plan), [plan]);
   const paddingHorizontal = useColumnMargin() + SPACING.lg;
   return (
@@ -98,7 +92,7 @@ export const PlanList = memo(function PlanList({
       contentContainerStyle={{ paddingHorizontal, paddingBottom: SPACING.xl }}
     />
   );
-});
+}
 
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
@@ -13,11 +13,7 @@ interface ClusterMarkerProps {
   onPress(cluster: SightingCluster): void;
 }
 
-export const ClusterMarker = memo(function ClusterMarker({
-  cluster,
-  mapScale,
-  onPress,
-}: ClusterMarkerProps): ReactElement {
+export function ClusterMarker({ cluster, mapScale, onPress }: ClusterMarkerProps): ReactElement {
   const { point, sightings } = cluster;
   const { placeText } = sightings[0];
   const countText = sightings.length < 1000 ? String(sightings.length) : `${Math.floor(sightings.length / 1000)}k+`;
@@ -40,7 +36,7 @@ export const ClusterMarker = memo(function ClusterMarker({
       </View>
     </Touchable>
   );
-});
+}
 
 const DISC_SIZE = 28;
 

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { useGuide } from '../../components/GuideProvider';
@@ -9,7 +9,7 @@ import { SWATCH_COLORS } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 
-export const CounterCard = memo(function CounterCard(): ReactElement {
+export function CounterCard(): ReactElement {
   const { colors, isDark } = useTheme();
   const { catalog, findSpecies } = useGuide();
   const seenSpecies = useAppSelector(selectSeenSpecies);
@@ -50,7 +50,7 @@ export const CounterCard = memo(function CounterCard(): ReactElement {
       </AppText>
     </View>
   );
-});
+}
 
 const TRACK_HEIGHT = 6;
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { Deferred } from '../../components/Deferred';
 import { Notice } from '../../components/Notice';
 import { MAX_NOTES_LENGTH, MAX_PLACE_LENGTH } from '../../sightings/fieldRules';
 import type { Sighting } from '../../sightings/schema';
@@ -58,23 +59,29 @@ export function FormFields({ form, storedSighting, footerHeight }: FormFieldsPro
             onChange={text => setText('placeText', text)}
           />
         </View>
-        <View ref={getFieldRef('latitudeText', 'longitudeText')}>
-          <CoordinatesField form={form} />
-        </View>
-        <View ref={getFieldRef('countText')}>
-          <CountField value={values.countText} error={errors.countText} onChange={text => setText('countText', text)} />
-        </View>
-        <View ref={getFieldRef('notes')}>
-          <TextField
-            label="Notes"
-            placeholder="Size, behaviour, weather"
-            isMultiline
-            value={values.notes}
-            maxLength={MAX_NOTES_LENGTH}
-            error={errors.notes}
-            onChange={text => setText('notes', text)}
-          />
-        </View>
+        <Deferred>
+          <View ref={getFieldRef('latitudeText', 'longitudeText')}>
+            <CoordinatesField form={form} />
+          </View>
+          <View ref={getFieldRef('countText')}>
+            <CountField
+              value={values.countText}
+              error={errors.countText}
+              onChange={text => setText('countText', text)}
+            />
+          </View>
+          <View ref={getFieldRef('notes')}>
+            <TextField
+              label="Notes"
+              placeholder="Size, behaviour, weather"
+              isMultiline
+              value={values.notes}
+              maxLength={MAX_NOTES_LENGTH}
+              error={errors.notes}
+              onChange={text => setText('notes', text)}
+            />
+          </View>
+        </Deferred>
       </View>
     </KeyboardAwareScrollView>
   );

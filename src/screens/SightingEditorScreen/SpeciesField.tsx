@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Search from 'lucide-react-native/icons/search';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DangerBadge } from '../../components/DangerBadge';
@@ -24,11 +24,7 @@ interface SpeciesFieldProps {
   error: string | undefined;
 }
 
-export const SpeciesField = memo(function SpeciesField({
-  speciesId,
-  storedSighting,
-  error,
-}: SpeciesFieldProps): ReactElement {
+export function SpeciesField({ speciesId, storedSighting, error }: SpeciesFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const navigation = useStackNavigation();
   const describeSpecies = useDescribeSpecies();
@@ -68,7 +64,7 @@ export const SpeciesField = memo(function SpeciesField({
       </Touchable>
     </Field>
   );
-});
+}
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },

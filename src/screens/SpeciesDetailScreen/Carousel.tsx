@@ -1,5 +1,5 @@
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
-import { memo, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -17,7 +17,7 @@ import { CONTENT_COLUMN, IMAGE_ASPECT_RATIO, SPACING } from '../../theme/metrics
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
 
-export const Carousel = memo(function Carousel({ species }: { species: Species }): ReactElement {
+export function Carousel({ species }: { species: Species }): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
@@ -65,7 +65,7 @@ export const Carousel = memo(function Carousel({ species }: { species: Species }
       </View>
     </View>
   );
-});
+}
 
 const useStyles = createThemedStyles(colors => ({
   carousel: { backgroundColor: colors.imageBackdrop },

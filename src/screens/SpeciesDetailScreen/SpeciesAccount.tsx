@@ -1,5 +1,5 @@
 import Eye from 'lucide-react-native/icons/eye';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { BulletList } from '../../components/BulletList';
@@ -18,7 +18,7 @@ import { RangeSection } from './RangeSection';
 import { SimilarSpeciesSection } from './SimilarSpeciesSection';
 import { SizeSection } from './SizeSection';
 
-export const SpeciesAccount = memo(function SpeciesAccount({ species }: { species: Species }): ReactElement {
+export function SpeciesAccount({ species }: { species: Species }): ReactElement {
   return (
     <View style={styles.account}>
       <View style={styles.summary}>
@@ -53,7 +53,7 @@ export const SpeciesAccount = memo(function SpeciesAccount({ species }: { specie
       </Deferred>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   account: { ...CONTENT_COLUMN, gap: SPACING.xl, paddingTop: SPACING.lg, paddingBottom: SPACING.xxl },

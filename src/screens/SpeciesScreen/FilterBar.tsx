@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { LocalityRequestNotice } from '../../components/LocalityRequestNotice';
@@ -72,7 +72,7 @@ interface FilterBarProps {
   onChangeDangerLevel(dangerLevel: DangerLevel | null): void;
 }
 
-export const FilterBar = memo(function FilterBar({
+export function FilterBar({
   filters: { locality, dangerLevel, family },
   onChangeFamily,
   onChangeDangerLevel,
@@ -120,7 +120,7 @@ export const FilterBar = memo(function FilterBar({
       </View>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { ListRenderItem } from '@shopify/flash-list';
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNotice';
@@ -33,7 +33,7 @@ interface SpeciesListProps {
   isAlphabetical: boolean;
 }
 
-export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }: SpeciesListProps): ReactElement {
+export function SpeciesList({ matches, isAlphabetical }: SpeciesListProps): ReactElement {
   const { isWide } = useTheme();
   const openSpecies = useOpenSpecies();
   const items = useMemo(() => (isAlphabetical ? insertLetterHeadings(matches) : matches), [matches, isAlphabetical]);
@@ -86,7 +86,7 @@ export const SpeciesList = memo(function SpeciesList({ matches, isAlphabetical }
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
