@@ -40,7 +40,7 @@ function findChromium(): string {
 
 /** Serves the built preview and starts a headless Chromium. */
 export async function startPreviewBrowser(): Promise<PreviewBrowser> {
-  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-quic'] });
+  const browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
   const server = await startPreviewServer();
 
   async function openApp({ device = 'phone', colorScheme, query, prepare }: PageOptions = {}): Promise<Page> {
