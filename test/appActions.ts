@@ -16,7 +16,7 @@ export async function openTab(label: 'Species' | 'Identify' | 'Compare' | 'My Li
   await advanceTime();
 }
 
-export async function searchFor(query: string) {
+export async function enterSearchQuery(query: string) {
   fireEvent.changeText(screen.getByLabelText('Search species'), query);
   await advanceTime();
 }
@@ -27,7 +27,7 @@ export function pressSpeciesRow(commonName: string) {
 
 /** Searches the list on screen, which may be the Species tab or a picker, and presses the species' row. */
 export async function selectSpecies(commonName: string) {
-  await searchFor(commonName);
+  await enterSearchQuery(commonName);
   await pressSpeciesRow(commonName);
 }
 

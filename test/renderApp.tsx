@@ -1,4 +1,4 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { catalog } from '../assets/content/catalog';
 import { fullEditionImages } from '../assets/content/fullEditionImages';
@@ -30,7 +30,7 @@ export async function renderApp({ edition = FULL_EDITION, extraMigrationSteps, .
   const services = createFakeServices(overrides);
   render(<App services={services} edition={edition} extraMigrationSteps={extraMigrationSteps} />);
   await advanceTime();
-  return { services, user: userEvent.setup() };
+  return { services };
 }
 
 /** Quits the app and launches it again. Pass the same `storage` to keep what was stored. */

@@ -4,12 +4,10 @@ import { filterPageKeys } from '../src/storage/pages';
 import { openTab, pressButton, selectSpecies } from './appActions';
 import { buildPickedFile } from './builders/buildPickedFile';
 import { buildStoredEntries } from './builders/buildStoredEntries';
-import { createFakeStorage } from './fakes/createFakeStorage';
+import { createFakeStorage, type FakeStorage } from './fakes/createFakeStorage';
 import { advanceTime, renderApp } from './renderApp';
 
 export const EMPTY_LIST_TEXT = 'No sightings yet – add one from any species page or tap +';
-
-type FakeStorage = ReturnType<typeof createFakeStorage>;
 
 interface ListOptions extends NonNullable<Parameters<typeof renderApp>[0]> {
   sightings?: Sighting[];

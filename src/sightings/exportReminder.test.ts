@@ -13,7 +13,7 @@ test.each([
   ['was exported after it was saved', 40, getPastTime(35), false],
   ['was changed after the last export', 35, getPastTime(40), true],
   ['has only an export made while the clock was ahead', 35, getPastTime(-400), true],
-])('for a sighting that %s', (_description, ageDays, lastExportAt, expected) => {
+])('decides whether the reminder is due for a sighting that %s', (_description, ageDays, lastExportAt, expected) => {
   const sighting = buildSighting({ observedAt: '2001-01-01T10:00:00+02:00', updatedAt: getPastTime(ageDays) });
 
   expect(isExportReminderDue([sighting], { exportReminder: true, lastExportAt }, nowMs)).toBe(expected);

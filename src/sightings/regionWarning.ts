@@ -7,10 +7,10 @@ export interface RegionWarning {
   southValues: SightingFormValues | null;
 }
 
-const REGION = { northLatitude: -15, southLatitude: -35, westLongitude: 10, eastLongitude: 41 };
+const REGION_BOUNDS = { northLatitude: -15, southLatitude: -35, westLongitude: 10, eastLongitude: 41 };
 
-function isInRegion(lat: number, lng: number): boolean {
-  const { northLatitude, southLatitude, westLongitude, eastLongitude } = REGION;
+function isInRegionBounds(lat: number, lng: number): boolean {
+  const { northLatitude, southLatitude, westLongitude, eastLongitude } = REGION_BOUNDS;
   return lat <= northLatitude && lat >= southLatitude && lng >= westLongitude && lng <= eastLongitude;
 }
 
@@ -21,11 +21,11 @@ export function getRegionWarning(
   storedSighting: Sighting | undefined,
 ): RegionWarning | null {
   const isUnchanged = lat === storedSighting?.lat && lng === storedSighting.lng;
-  if (lat === null || lng === null || isUnchanged || isInRegion(lat, lng)) {
+  if (lat === null || lng === null || isUnchanged || isInRegionBounds(lat, lng)) {
     return null;
   }
   return {
     message: 'Outside Southern Africa – save anyway?',
-    southValues: isInRegion(-lat, lng) ? setHemisphere(splitTypedPair(values), 'south') : null,
+    southValues: isInRegionBounds(-lat, lng) ? setHemisphere(splitTypedPair(values), 'south') : null,
   };
 }

@@ -43,6 +43,18 @@ test('keeps the chosen date and time whichever zone the device has moved to', ()
       const [date, time] = formatWithIntl(chosenMs, 'UTC').split(' ');
 
       expect(changeWallClock(timestamp, date, time)?.slice(0, 16)).toBe(`${date}T${time}`);
+    }),
+    { seed: 1 },
+  );
+});
+
+test('keeps a timestamp whose date and time are unchanged, whichever zone the device has moved to', () => {
+  fc.assert(
+    fc.property(timeZone, timeZone, epochMs, (savedZone, currentZone, savedMs) => {
+      setTimeZone(savedZone);
+      const timestamp = createDeviceTimestamp(savedMs);
+      setTimeZone(currentZone);
+
       expect(changeWallClock(timestamp, getWallClockDate(timestamp), getWallClockTime(timestamp))).toBe(timestamp);
     }),
     { seed: 1 },

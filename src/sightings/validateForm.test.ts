@@ -6,15 +6,15 @@ import { validateForm, type FormContext } from './validateForm';
 const nowMs = Date.parse('2026-01-09T11:00:00+02:00');
 const lockedSpecies = catalog.species.find(species => !species.inReducedEdition)!;
 
-function validate(changes: Partial<SightingFormValues>, context: Partial<FormContext> = {}) {
+function validateChanges(changes: Partial<SightingFormValues>, context: Partial<FormContext> = {}) {
   return validateForm(
     { ...createEditFormValues(context.storedSighting ?? buildSighting()), ...changes },
     { speciesList: catalog.species, editionName: 'full', storedSighting: undefined, nowMs, ...context },
   );
 }
 
-function getInvalidFields(...parameters: Parameters<typeof validate>) {
-  const result = validate(...parameters);
+function getInvalidFields(...parameters: Parameters<typeof validateChanges>) {
+  const result = validateChanges(...parameters);
   return result.status === 'invalid' ? Object.keys(result.errors).sort() : [];
 }
 
@@ -55,11 +55,13 @@ test('accepts every value at its limit', () => {
 });
 
 test('treats the lone minus sign of the South control as no coordinates', () => {
-  expect(validate({ latitudeText: '-', longitudeText: '' })).toMatchObject({ sighting: { lat: null, lng: null } });
+  expect(validateChanges({ latitudeText: '-', longitudeText: '' })).toMatchObject({
+    sighting: { lat: null, lng: null },
+  });
 });
 
 test('splits a pair that was typed into the latitude', () => {
-  expect(validate({ latitudeText: '-33.9, 18.4', longitudeText: '' })).toMatchObject({
+  expect(validateChanges({ latitudeText: '-33.9, 18.4', longitudeText: '' })).toMatchObject({
     sighting: { lat: -33.9, lng: 18.4 },
   });
 });
@@ -77,7 +79,9 @@ test('keeps a stored sighting of a locked species editable', () => {
 test('keeps the stored names when a sighting of an unlisted species is edited', () => {
   const names = { speciesId: 'removed', commonName: 'Removed Snake', scientificName: 'Serpens remotus' };
 
-  expect(validate({ notes: 'Edited' }, { storedSighting: buildSighting(names) })).toMatchObject({ sighting: names });
+  expect(validateChanges({ notes: 'Edited' }, { storedSighting: buildSighting(names) })).toMatchObject({
+    sighting: names,
+  });
 });
 
 test('keeps a sighting that was saved while the clock was ahead editable', () => {
@@ -89,7 +93,7 @@ test('keeps a sighting that was saved while the clock was ahead editable', () =>
 test('changes updatedAt but not createdAt on an edit', () => {
   const storedSighting = buildSighting();
 
-  expect(validate({}, { storedSighting })).toMatchObject({
+  expect(validateChanges({}, { storedSighting })).toMatchObject({
     sighting: { ...storedSighting, updatedAt: '2026-01-09T09:00:00.000Z' },
   });
 });

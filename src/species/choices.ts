@@ -30,7 +30,7 @@ export type Locality =
   | { source: 'fix' | 'map'; position: Position; areaName: string }
   | { source: 'area'; areaId: string; areaName: string };
 
-export interface LocalityChoice {
+interface LocalityChoice {
   group: 'locality';
   value: Locality;
 }

@@ -27,8 +27,8 @@ function formatTraits(species: Species, group: keyof typeof TRAIT_ORDER): string
   return joinLabels(values.map(value => getTraitLabel(group, value))) || 'Nothing distinctive';
 }
 
-function createTextRow(label: string, [a, b]: SpeciesPair, formatValue: (species: Species) => string): ComparisonRow {
-  const values: [string, string] = [formatValue(a), formatValue(b)];
+function createTextRow(label: string, pair: SpeciesPair, formatValue: (species: Species) => string): ComparisonRow {
+  const values: [string, string] = [formatValue(pair[0]), formatValue(pair[1])];
   return { label, values, isDifferent: values[0] !== values[1] };
 }
 

@@ -3,7 +3,7 @@ import { buildChoices } from '../../test/builders/buildChoices';
 import { LOCATIONS } from '../../test/fakes/locations';
 import { identifySpecies } from './identifySpecies';
 
-function identify(observation: Parameters<typeof buildChoices>[0]) {
+function getCandidateNames(observation: Parameters<typeof buildChoices>[0]) {
   const { matches, dangerousNearMisses } = identifySpecies(catalog.species, buildChoices(observation), 'full');
   return {
     matchNames: matches.map(({ species }) => species.commonName),
@@ -12,7 +12,7 @@ function identify(observation: Parameters<typeof buildChoices>[0]) {
 }
 
 test('a yellow, hooding, 1.3 m snake near Cape Town puts the Cape cobra in the first three', () => {
-  const { matchNames } = identify({
+  const { matchNames } = getCandidateNames({
     position: LOCATIONS.capeTown,
     colors: ['yellow'],
     behaviors: ['spreads_hood'],
@@ -23,7 +23,7 @@ test('a yellow, hooding, 1.3 m snake near Cape Town puts the Cape cobra in the f
 });
 
 test('a green snake in a Durban tree shows the boomslang and green mamba with the harmless green snakes', () => {
-  const { matchNames } = identify({ position: LOCATIONS.durban, colors: ['green'], behaviors: ['climbs'] });
+  const { matchNames } = getCandidateNames({ position: LOCATIONS.durban, colors: ['green'], behaviors: ['climbs'] });
 
   expect(matchNames).toEqual(
     expect.arrayContaining(['Boomslang', 'Green Mamba', 'Spotted Bush Snake', 'Eastern Natal Green Snake']),
@@ -31,7 +31,7 @@ test('a green snake in a Durban tree shows the boomslang and green mamba with th
 });
 
 test('a black, 90 cm snake playing dead in Johannesburg puts the rinkhals in the first three', () => {
-  const { matchNames } = identify({
+  const { matchNames } = getCandidateNames({
     position: LOCATIONS.johannesburg,
     colors: ['black'],
     lengths: ['from_60_to_100'],
@@ -42,13 +42,13 @@ test('a black, 90 cm snake playing dead in Johannesburg puts the rinkhals in the
 });
 
 test('a grey snake longer than a person at Skukuza puts the black mamba first', () => {
-  const { matchNames } = identify({ position: LOCATIONS.skukuza, colors: ['grey'], lengths: ['over_180'] });
+  const { matchNames } = getCandidateNames({ position: LOCATIONS.skukuza, colors: ['grey'], lengths: ['over_180'] });
 
   expect(matchNames[0]).toBe('Black Mamba');
 });
 
 test('a small, plain black snake in a Gaborone garden shows the stiletto snake', () => {
-  const { matchNames } = identify({
+  const { matchNames } = getCandidateNames({
     position: LOCATIONS.gaborone,
     colors: ['black'],
     patterns: ['plain'],
@@ -60,13 +60,17 @@ test('a small, plain black snake in a Gaborone garden shows the stiletto snake',
 });
 
 test('a banded, spitting snake in Windhoek puts the zebra cobra in the first three', () => {
-  const { matchNames } = identify({ position: LOCATIONS.windhoek, patterns: ['banded'], behaviors: ['spits'] });
+  const { matchNames } = getCandidateNames({
+    position: LOCATIONS.windhoek,
+    patterns: ['banded'],
+    behaviors: ['spits'],
+  });
 
   expect(matchNames.slice(0, 3)).toContain('Zebra Cobra');
 });
 
 test('a black mamba whose head was taken for hooked is still listed', () => {
-  const { nearMissNames } = identify({
+  const { nearMissNames } = getCandidateNames({
     position: LOCATIONS.skukuza,
     colors: ['grey'],
     lengths: ['over_180'],

@@ -49,16 +49,18 @@ function scoreSpecies(species: Species, choiceGroups: Choice[][]): Candidate | n
   return { species, score, failedGroup };
 }
 
-function compareFrequency(a: Candidate, b: Candidate): number {
+function compareFrequency(left: Candidate, right: Candidate): number {
   return (
-    ENCOUNTER_FREQUENCIES.indexOf(a.species.encounterFrequency) -
-    ENCOUNTER_FREQUENCIES.indexOf(b.species.encounterFrequency)
+    ENCOUNTER_FREQUENCIES.indexOf(left.species.encounterFrequency) -
+    ENCOUNTER_FREQUENCIES.indexOf(right.species.encounterFrequency)
   );
 }
 
 /** Commonly met species first. Among equals, the user is less likely to be wrong about the place than about a trait. */
-function compareNearMisses(a: Candidate, b: Candidate): number {
-  return compareFrequency(a, b) || Number(a.failedGroup === 'locality') - Number(b.failedGroup === 'locality');
+function compareNearMisses(left: Candidate, right: Candidate): number {
+  return (
+    compareFrequency(left, right) || Number(left.failedGroup === 'locality') - Number(right.failedGroup === 'locality')
+  );
 }
 
 /** `speciesList` must be sorted by common name: the sorts here are stable, so that order breaks the last tie. */
@@ -73,7 +75,7 @@ export function identifySpecies(speciesList: Species[], choices: Choice[], editi
   return {
     matches: unlocked
       .filter(candidate => candidate.failedGroup === null)
-      .sort((a, b) => b.score - a.score || (hasLocality ? compareFrequency(a, b) : 0)),
+      .sort((left, right) => right.score - left.score || (hasLocality ? compareFrequency(left, right) : 0)),
     dangerousNearMisses: unlocked.filter(candidate => candidate.failedGroup !== null).sort(compareNearMisses),
     lockedDangerous: candidates
       .filter(({ species }) => species.dangerLevel === 'dangerous' && isSpeciesLocked(species, editionName))

@@ -138,8 +138,7 @@ export interface Photograph extends PhotoBase {
 
 export type Photo = Illustration | Photograph;
 
-export const COUNTRY_CODES = ['ZA', 'NA', 'BW', 'ZW', 'MZ', 'SZ', 'LS'] as const;
-export type CountryCode = (typeof COUNTRY_CODES)[number];
+export type CountryCode = 'ZA' | 'NA' | 'BW' | 'ZW' | 'MZ' | 'SZ' | 'LS';
 
 /** A country, or a South African province. */
 export interface Area {

@@ -70,7 +70,7 @@ function findExactMatches(index: IndexedSpecies[], words: string[]): NameMatch[]
       matches.push({ species, matchedName: name.name, isNearSpelling: false, rank });
     }
   }
-  return matches.sort((a, b) => a.rank - b.rank);
+  return matches.sort((left, right) => left.rank - right.rank);
 }
 
 function findNearSpellings(index: IndexedSpecies[], compactQuery: string): NameMatch[] {

@@ -73,7 +73,7 @@ async function readPages(
 }
 
 /** Writes every migrated page and the new version in one `setMany`, and nothing when any record fails. */
-async function readAndMigrate(
+async function readAndMigratePages(
   storage: KeyValueStore,
   storedData: Pick<UserData, 'settings' | 'settingsText'>,
   fromVersion: number,
@@ -110,7 +110,7 @@ export async function readUserData(storage: KeyValueStore, steps: readonly Migra
   // With corrupt settings the version is unknown. No step runs then, since it might run for the second time.
   const version = settingsText === null ? FIRST_SCHEMA_VERSION : (storedSettings?.schemaVersion ?? latestVersion);
   if (version < latestVersion) {
-    return readAndMigrate(storage, storedData, version, steps);
+    return readAndMigratePages(storage, storedData, version, steps);
   }
   const { pages, failure } = await readPages(storage, records => records);
   if (version > latestVersion) {

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { readBiteTime, writeBiteTime } from '../storage/biteTimeRepository';
 import type { AppThunk } from './createStore';
 
-export interface BiteState {
+interface BiteState {
   biteTimeMs: number | null;
   /** Whether the user has set or cleared the time since launch, which outranks a slow read. */
   isEdited: boolean;

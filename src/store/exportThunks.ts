@@ -4,10 +4,10 @@ import { formatSightingsCsv } from '../sightings/csv/formatSightingsCsv';
 import { createDeviceTimestamp, getWallClockDate } from '../sightings/timestamps';
 import { readRawData } from '../storage/readRawData';
 import type { AppThunk } from './createStore';
+import type { Failure } from './failure';
 import { runAfterLoad } from './loadUserData';
 import { updateSettings } from './settingsSlice';
 import { selectLoadStatus, selectSightings } from './sightingsSelectors';
-import type { Failure } from './sightingThunks';
 
 type SendOutcome = { status: 'sent' } | { status: 'cancelled' } | { status: 'unknown' } | Failure;
 
@@ -25,7 +25,12 @@ function getDeviceDate(): string {
   return getWallClockDate(createDeviceTimestamp(Date.now()));
 }
 
-async function writeAndSend(services: Services, fileName: string, text: string, subject: string): Promise<SendOutcome> {
+async function writeAndSendFile(
+  services: Services,
+  fileName: string,
+  text: string,
+  subject: string,
+): Promise<SendOutcome> {
   let path: string;
   try {
     path = await services.writeCacheFile(fileName, text);
@@ -57,7 +62,12 @@ export function exportSightings(): AppThunk<Promise<ExportResult>> {
       return { status: 'failed', message: 'There are no sightings to export' };
     }
     const text = await runBatches(formatSightingsCsv(sightings, catalog.species));
-    const outcome = await writeAndSend(services, `snake-sightings-${getDeviceDate()}.csv`, text, 'My snake sightings');
+    const outcome = await writeAndSendFile(
+      services,
+      `snake-sightings-${getDeviceDate()}.csv`,
+      text,
+      'My snake sightings',
+    );
     if (outcome.status === 'failed' || outcome.status === 'cancelled') {
       return outcome;
     }
@@ -80,7 +90,7 @@ export function exportRawData(): AppThunk<Promise<RawExportResult>> {
     if (text === null) {
       return { status: 'failed', message: "Couldn't read your data – restart the app and try again" };
     }
-    const outcome = await writeAndSend(services, `nyoka-raw-data-${getDeviceDate()}.json`, text, 'My Nyoka data');
+    const outcome = await writeAndSendFile(services, `nyoka-raw-data-${getDeviceDate()}.json`, text, 'My Nyoka data');
     return outcome.status === 'failed' ? outcome : { status: 'finished' };
   };
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Choice, Locality, TraitChoice } from '../species/choices';
 
-export interface IdentifyState {
+interface IdentifyState {
   /** In the order chosen, with at most one locality. */
   choices: Choice[];
 }

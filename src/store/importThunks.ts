@@ -5,17 +5,17 @@ import { planImport, type ImportPlan } from '../sightings/csv/planImport';
 import { FILE_TOO_LARGE_MESSAGE, isWithinListLimits, LIST_FULL_MESSAGE, MAX_FILE_BYTES } from '../sightings/listLimits';
 import type { Sighting } from '../sightings/schema';
 import type { AppThunk } from './createStore';
+import type { Failure } from './failure';
 import { loadUserData, runAfterLoad } from './loadUserData';
 import { selectLoadStatus, selectSightings } from './sightingsSelectors';
 import { insertSightings } from './sightingsSlice';
-import type { Failure } from './sightingThunks';
 
 export type PickImportResult =
   { status: 'planned'; fileName: string; plan: ImportPlan } | { status: 'cancelled' } | Failure;
 
 export type ImportResult = { status: 'imported'; addedCount: number } | Failure;
 
-async function pickText(
+async function pickAndReadFile(
   services: Services,
 ): Promise<{ status: 'read'; fileName: string; text: string } | { status: 'cancelled' } | Failure> {
   try {
@@ -35,7 +35,7 @@ async function pickText(
 /** Opens the file picker and plans the import without writing anything. It never rejects. */
 export function pickImportFile(): AppThunk<Promise<PickImportResult>> {
   return async (dispatch, getState, { services, catalog }) => {
-    const file = await pickText(services);
+    const file = await pickAndReadFile(services);
     if (file.status !== 'read') {
       return file;
     }

@@ -8,7 +8,7 @@ export interface TimedFix extends Fix {
   receivedAtMs: number;
 }
 
-export interface LocationState {
+interface LocationState {
   /** The newest fix since launch. It is never stored. */
   lastFix: TimedFix | null;
   /** The place that the Species list is filtered to. */

@@ -1,7 +1,7 @@
 import { buildSighting, buildSightings } from '../../test/builders/buildSighting';
 import { buildStoredEntries } from '../../test/builders/buildStoredEntries';
 import { launchStore, startStore } from '../../test/builders/launchStore';
-import { createFakeStorage } from '../../test/fakes/createFakeStorage';
+import { createFakeStorage, type FakeStorage } from '../../test/fakes/createFakeStorage';
 import { createEditFormValues, createNewFormValues } from '../sightings/formValues';
 import { loadUserData } from './loadUserData';
 import { selectSettings, setExportReminder } from './settingsSlice';
@@ -104,8 +104,6 @@ test('holds a save until a slow load has finished', async () => {
 
   expect((await launchStore({ storage })).getSightings()).toHaveLength(6);
 });
-
-type FakeStorage = ReturnType<typeof createFakeStorage>;
 
 describe.each<[string, (storage: FakeStorage) => unknown]>([
   ['a page read rejects', storage => storage.unreadableKeys.add('sightings')],

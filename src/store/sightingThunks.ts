@@ -4,15 +4,10 @@ import { getRegionWarning, type RegionWarning } from '../sightings/regionWarning
 import type { Sighting } from '../sightings/schema';
 import { validateForm, type FormErrors, type FormResult } from '../sightings/validateForm';
 import type { AppThunk } from './createStore';
+import type { Failure } from './failure';
 import { runAfterLoad } from './loadUserData';
 import { selectSightingById, selectSightings } from './sightingsSelectors';
 import { removeSighting, upsertSighting } from './sightingsSlice';
-
-/** `message` is for the user. Nothing was changed. */
-export interface Failure {
-  status: 'failed';
-  message: string;
-}
 
 export type SaveResult =
   | { status: 'saved'; sighting: Sighting }

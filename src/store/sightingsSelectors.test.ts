@@ -51,5 +51,10 @@ test('finds the last sighting of a species', async () => {
   const state = (await launchStore({ sightings })).getState();
 
   expect(selectLastSighting(state, 'puff-adder')?.id).toBe('later');
+});
+
+test('finds no last sighting of a species that was never seen', async () => {
+  const state = (await launchStore({ sightings })).getState();
+
   expect(selectLastSighting(state, 'cape-cobra')).toBeUndefined();
 });

@@ -21,7 +21,7 @@ const stepArbitrary = fc.record({
   index: fc.nat(300),
 });
 
-async function save(app: App, model: Model, id: string, notes: string, index: number) {
+async function saveNotes(app: App, model: Model, id: string, notes: string, index: number) {
   const result = await app.addSighting({ id, notes, date: `2025-0${1 + (index % 9)}-15` });
   if (result.status === 'saved') {
     model.set(id, notes);
@@ -61,9 +61,9 @@ test('loses no acknowledged change in any sequence of operations and storage fau
         }
 
         if (operation === 'add' || operation === 'edit') {
-          await save(app, model, operation === 'add' ? label : existingId, label, index);
+          await saveNotes(app, model, operation === 'add' ? label : existingId, label, index);
         } else if (operation === 'addTwoAtOnce') {
-          await Promise.all(['a', 'b'].map(suffix => save(app, model, label + suffix, label, index)));
+          await Promise.all(['a', 'b'].map(suffix => saveNotes(app, model, label + suffix, label, index)));
         } else if (operation === 'import') {
           await importRows(app, model, [existingId, `row-${index % 4}`, label]);
         } else if (operation === 'restart') {

@@ -1,6 +1,6 @@
 import { screen, within } from '@testing-library/react-native';
 import { catalog } from '../../assets/content/catalog';
-import { getRowNames, openTab, pressButton, pressSpeciesRow, searchFor, selectSpecies } from '../appActions';
+import { getRowNames, openTab, pressButton, pressSpeciesRow, enterSearchQuery, selectSpecies } from '../appActions';
 import { REDUCED_EDITION, renderApp } from '../renderApp';
 
 async function compareFromCapeCobra(options?: Parameters<typeof renderApp>[0]) {
@@ -82,7 +82,7 @@ test("keeps locked species out of the reduced edition's picker", async () => {
   await compareFromCapeCobra({ edition: REDUCED_EDITION });
   await pressButton(/^Species B/);
 
-  await searchFor('Gaboon Adder');
+  await enterSearchQuery('Gaboon Adder');
 
   expect(getRowNames()).toEqual([]);
 });

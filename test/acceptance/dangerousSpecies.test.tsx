@@ -47,10 +47,10 @@ const ALL_CHOICES: Choice[] = [
 
 /** Every set of answers that is right in all groups but one, for every wrong value of that group. */
 function listAnswersWithOneError(species: Species) {
-  const isRight = (choice: Choice) => identifySpecies([species], [choice], 'full').matches.length > 0;
-  const rightAnswers = [...new Map(ALL_CHOICES.filter(isRight).map(choice => [choice.group, choice])).values()];
-  return ALL_CHOICES.filter(choice => !isRight(choice)).map(wrongAnswer => [
-    ...rightAnswers.filter(answer => answer.group !== wrongAnswer.group),
+  const isCorrect = (choice: Choice) => identifySpecies([species], [choice], 'full').matches.length > 0;
+  const correctAnswers = [...new Map(ALL_CHOICES.filter(isCorrect).map(choice => [choice.group, choice])).values()];
+  return ALL_CHOICES.filter(choice => !isCorrect(choice)).map(wrongAnswer => [
+    ...correctAnswers.filter(answer => answer.group !== wrongAnswer.group),
     wrongAnswer,
   ]);
 }
@@ -77,12 +77,12 @@ async function renderResults(edition: Edition, choices: Choice[]) {
 
 describe.each([FULL_EDITION, REDUCED_EDITION])('in the $name edition', edition => {
   test.each(DANGEROUS_SPECIES)('the $commonName is reported for every single wrong answer', species => {
-    const answersThatLoseIt = listAnswersWithOneError(species).filter(answers => {
+    const answersOmittingSpecies = listAnswersWithOneError(species).filter(answers => {
       const { dangerousNearMisses, lockedDangerous } = identifySpecies(catalog.species, answers, edition.name);
       return ![...dangerousNearMisses, ...lockedDangerous].some(candidate => candidate.species === species);
     });
 
-    expect(answersThatLoseIt).toEqual([]);
+    expect(answersOmittingSpecies).toEqual([]);
   });
 
   test.each(DANGEROUS_SPECIES)(

@@ -9,7 +9,7 @@ async function crashApp() {
   await selectSpecies('Puff Adder');
 }
 
-test('keeps first aid in reach after a rendering error', async () => {
+test('keeps first aid available after a rendering error', async () => {
   await crashApp();
 
   await pressButton('Bitten?');

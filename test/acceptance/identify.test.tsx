@@ -36,7 +36,9 @@ describe('acceptance check 3: choices narrow the species', () => {
   test('sorts the results by score, then by name', async () => {
     await renderIdentify();
     await chooseTraits('Triangular', 'Savanna', 'Forest');
-    const topNames = expectedSpecies.filter(species => species.habitats.includes('forest')).map(s => s.commonName);
+    const topNames = expectedSpecies
+      .filter(species => species.habitats.includes('forest'))
+      .map(species => species.commonName);
 
     await pressButton('Show results');
 

@@ -26,7 +26,11 @@ const BOOMSLANG = buildSighting({
   lat: -34.03,
   lng: 23.05,
 });
-const UNLISTED = buildSighting({ id: buildSightingId(101), speciesId: 'removed-snake', commonName: 'Removed Snake' });
+const UNLISTED_SIGHTING = buildSighting({
+  id: buildSightingId(101),
+  speciesId: 'removed-snake',
+  commonName: 'Removed Snake',
+});
 const TWO_SPECIES = [BOOMSLANG, ...buildSightings(2)];
 
 async function showMap() {
@@ -34,7 +38,7 @@ async function showMap() {
   fireEvent(screen.getByTestId('sightings-map'), 'layout', { nativeEvent: { layout: { width: 358, height: 500 } } });
 }
 
-async function filterBy(name: string) {
+async function filterBySpecies(name: string) {
   await pressButton(/^Filter:/);
   await pressControl('radio', new RegExp(`^${name},`));
 }
@@ -100,7 +104,7 @@ describe('the list', () => {
   });
 
   test('counts an unlisted species as seen, but not as one of the 151', async () => {
-    await renderMyList({ sightings: [BOOMSLANG, UNLISTED] });
+    await renderMyList({ sightings: [BOOMSLANG, UNLISTED_SIGHTING] });
 
     expect(screen.getByLabelText("2 species seen, 2 sightings · 1 of the guide's 151 species")).toBeOnTheScreen();
   });
@@ -153,23 +157,23 @@ describe('the species filter', () => {
   test('shows only the chosen species', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
 
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
 
     expect(getSightingLabels()).toEqual([expect.stringMatching(/^Boomslang/)]);
   });
 
   test('is cleared by choosing all species', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
 
-    await filterBy('All species');
+    await filterBySpecies('All species');
 
     expect(getSightingRows()).toHaveLength(3);
   });
 
-  test('outlasts a visit to another tab', async () => {
+  test('persists across a visit to another tab', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
 
     await openTab('Species');
     await openTab('My List');
@@ -179,7 +183,7 @@ describe('the species filter', () => {
 
   test('ends when it would hide a new sighting', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
     await startSighting('Rinkhals');
 
     await pressButton('Save');
@@ -189,7 +193,7 @@ describe('the species filter', () => {
 
   test('stays after an edit of one of its sightings', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
     await openSighting();
 
     await pressButton('Save');
@@ -199,7 +203,7 @@ describe('the species filter', () => {
 
   test('ends when its last sighting is deleted', async () => {
     await renderMyList({ sightings: TWO_SPECIES });
-    await filterBy('Boomslang');
+    await filterBySpecies('Boomslang');
 
     requestDeleteByScreenReader();
     await pressButton('Delete sighting');
@@ -235,7 +239,7 @@ describe('the map', () => {
     expect(screen.getByText('Not shown: 2 without coordinates, 1 beyond this map.')).toBeOnTheScreen();
   });
 
-  test('gives way to the list after a save', async () => {
+  test('switches to the list after a save', async () => {
     await renderMyList({ sightings: [BOOMSLANG] });
     await showMap();
     await startSighting('Rinkhals');
@@ -254,13 +258,13 @@ describe('a species that this edition does not offer', () => {
   });
 
   test('shows as unlisted under its stored name', async () => {
-    await renderMyList({ sightings: [UNLISTED] });
+    await renderMyList({ sightings: [UNLISTED_SIGHTING] });
 
     expect(screen.getByText('Removed Snake (unlisted)')).toBeOnTheScreen();
   });
 
   test.each([
-    ['unlisted', UNLISTED],
+    ['unlisted', UNLISTED_SIGHTING],
     ['locked', locked],
   ])('stays editable when it is %s', async (_availability, sighting) => {
     const { storage } = await renderMyList({ sightings: [sighting], edition: REDUCED_EDITION });
@@ -275,7 +279,7 @@ describe('a species that this edition does not offer', () => {
   });
 
   test('can be corrected to a listed species', async () => {
-    await renderMyList({ sightings: [UNLISTED] });
+    await renderMyList({ sightings: [UNLISTED_SIGHTING] });
     await openSighting();
     await changeSpecies('Rinkhals');
 

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo, BackHandler } from 'react-native';
 import { createDeviceTimestamp, getWallClockDate } from '../../src/sightings/timestamps';
-import { getRowNames, pressButton, searchFor } from '../appActions';
+import { getRowNames, pressButton, enterSearchQuery } from '../appActions';
 import { buildSightings } from '../builders/buildSighting';
 import { advanceTime, REDUCED_EDITION } from '../renderApp';
 import {
@@ -158,7 +158,7 @@ describe('the species', () => {
     await pressButton('Add sighting');
     await pressButton(/^Species:/);
 
-    await searchFor('adder');
+    await enterSearchQuery('adder');
 
     expect(getRowNames()).toContain('Puff Adder');
     expect(getRowNames()).not.toContain('Gaboon Adder');

@@ -154,7 +154,7 @@ describe('the reminder', () => {
     expect(screen.queryByText(REMINDER_TITLE)).toBeNull();
   });
 
-  test('goes after its export is sent', async () => {
+  test('is hidden after its export is sent', async () => {
     await renderMyList({ sightings: buildSavedDaysAgo(31) });
 
     await pressButton('Export now');

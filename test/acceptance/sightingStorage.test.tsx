@@ -15,7 +15,7 @@ import {
   fillFields,
 } from '../sightingActions';
 
-const FIVE_STORED = buildStoredEntries(buildSightings(5));
+const FIVE_SIGHTING_ENTRIES = buildStoredEntries(buildSightings(5));
 
 test('acceptance check 12: five sightings survive a restart and a migration', async () => {
   const { storage } = await renderMyList({ storage: createFakeStorage() });
@@ -45,7 +45,7 @@ describe('after a failed migration', () => {
     const { storage } = await renderMyList({ sightings: buildSightings(5), extraMigrationSteps: [throwError] });
 
     expect(screen.getByText(/Export your data to keep a copy\. Showing the 5 sightings/)).toBeOnTheScreen();
-    expect(Object.fromEntries(storage.entries)).toEqual(FIVE_STORED);
+    expect(Object.fromEntries(storage.entries)).toEqual(FIVE_SIGHTING_ENTRIES);
   });
 
   test('the raw export holds the stored text', async () => {
@@ -53,7 +53,7 @@ describe('after a failed migration', () => {
 
     await pressButton('Export raw data');
 
-    expect(services.writeCacheFile.mock.lastCall![1]).toContain(JSON.stringify(FIVE_STORED.sightings));
+    expect(services.writeCacheFile.mock.lastCall![1]).toContain(JSON.stringify(FIVE_SIGHTING_ENTRIES.sightings));
   });
 });
 
@@ -62,12 +62,12 @@ describe.each([
   ['returns truncated JSON', async () => '[{"id":'],
 ])('when the read of five sightings %s', (_fault, readPage) => {
   function createFaultyStorage() {
-    const storage = createFakeStorage(FIVE_STORED);
+    const storage = createFakeStorage(FIVE_SIGHTING_ENTRIES);
     const { getItem } = storage;
     const spy = jest
       .spyOn(storage, 'getItem')
       .mockImplementation(key => (key === 'sightings' ? readPage() : getItem(key)));
-    return { storage, repair: () => spy.mockRestore() };
+    return { storage, clearFault: () => spy.mockRestore() };
   }
 
   test('the failure shows in place of the empty state and the counter', async () => {
@@ -84,7 +84,7 @@ describe.each([
     await pressButton('Save');
 
     expect(screen.getByText("Couldn't save – try again")).toBeOnTheScreen();
-    expect(Object.fromEntries(storage.entries)).toEqual(FIVE_STORED);
+    expect(Object.fromEntries(storage.entries)).toEqual(FIVE_SIGHTING_ENTRIES);
   });
 
   test('a failed retry says so', async () => {
@@ -96,9 +96,9 @@ describe.each([
   });
 
   test('all five show after a good read', async () => {
-    const { storage, repair } = createFaultyStorage();
+    const { storage, clearFault } = createFaultyStorage();
     await renderMyList({ storage });
-    repair();
+    clearFault();
 
     await pressButton('Try again');
 
@@ -108,7 +108,7 @@ describe.each([
 
 describe('when the read of five sightings takes 6 s', () => {
   test('the list shows as loading, not as empty', async () => {
-    const storage = createFakeStorage(FIVE_STORED);
+    const storage = createFakeStorage(FIVE_SIGHTING_ENTRIES);
     storage.pauseReads();
     await renderMyList({ storage });
 
@@ -119,7 +119,7 @@ describe('when the read of five sightings takes 6 s', () => {
   });
 
   test('a save made meanwhile joins the five', async () => {
-    const storage = createFakeStorage(FIVE_STORED);
+    const storage = createFakeStorage(FIVE_SIGHTING_ENTRIES);
     const resumeReads = storage.pauseReads();
     await renderEditor({ storage });
     await pressButton('Save');

@@ -6,7 +6,7 @@ import {
   getRowNames,
   pressButton,
   pressControl,
-  searchFor,
+  enterSearchQuery,
   selectSpecies,
 } from '../appActions';
 import { createFixProvider, LOCATIONS } from '../fakes/locations';
@@ -51,7 +51,7 @@ describe('acceptance check 2: the reduced edition locks species', () => {
   test('keeps the danger badge on a locked row', async () => {
     await renderApp({ edition: REDUCED_EDITION });
 
-    await searchFor('Gaboon Adder');
+    await enterSearchQuery('Gaboon Adder');
 
     expect(screen.getByTestId('species-row')).toHaveTextContent(/Dangerous/);
   });
@@ -61,7 +61,7 @@ describe('search', () => {
   test('names the local name that matched', async () => {
     await renderApp();
 
-    await searchFor('pofadder');
+    await enterSearchQuery('pofadder');
 
     expect(getRowLabels()[0]).toBe('Puff Adder, Bitis arietans, Dangerous, Also known as Pofadder');
   });
@@ -69,7 +69,7 @@ describe('search', () => {
   test('names the dangerous look-alikes when a description matches only harmless names', async () => {
     await renderApp();
 
-    await searchFor('green snake');
+    await enterSearchQuery('green snake');
 
     expect(screen.getByText(/Boomslang, Green Mamba/)).toBeOnTheScreen();
   });
@@ -77,14 +77,14 @@ describe('search', () => {
   test('says when the results are near spellings', async () => {
     await renderApp();
 
-    await searchFor('boomslnag');
+    await enterSearchQuery('boomslnag');
 
     expect(screen.getByText(/No exact match/)).toBeOnTheScreen();
   });
 
   test('returns from the no-results state to the whole list', async () => {
     await renderApp();
-    await searchFor('xqzwv');
+    await enterSearchQuery('xqzwv');
 
     await pressButton('Show all species');
 
@@ -116,7 +116,7 @@ describe('filters', () => {
     await pressButton('Danger: Any danger level');
     await pressControl('radio', 'Harmless');
 
-    await searchFor('black mamba');
+    await enterSearchQuery('black mamba');
 
     expect(screen.getByText('Your filters hide 1 species.')).toBeOnTheScreen();
   });
@@ -125,7 +125,7 @@ describe('filters', () => {
     await renderApp({ getFix: createFixProvider(LOCATIONS.capeTown) });
     await pressControl('checkbox', 'Near me');
 
-    await searchFor('cobra');
+    await enterSearchQuery('cobra');
 
     expect(getRowNames()).toContain('Cape Cobra');
     expect(getRowNames()).not.toContain('Mozambique Spitting Cobra');

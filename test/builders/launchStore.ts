@@ -8,13 +8,13 @@ import { loadUserData } from '../../src/store/loadUserData';
 import { selectSightings } from '../../src/store/sightingsSelectors';
 import { saveSighting } from '../../src/store/sightingThunks';
 import { createFakeServices } from '../fakes/createFakeServices';
-import { createFakeStorage } from '../fakes/createFakeStorage';
+import { createFakeStorage, type FakeStorage } from '../fakes/createFakeStorage';
 import { buildPickedFile } from './buildPickedFile';
 import { buildStoredEntries } from './buildStoredEntries';
 
 interface LaunchOptions extends Partial<Omit<StoreDependencies, 'services'>> {
   sightings?: Sighting[];
-  storage?: ReturnType<typeof createFakeStorage>;
+  storage?: FakeStorage;
 }
 
 /** A store over fake services whose launch load has started. */

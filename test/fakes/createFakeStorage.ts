@@ -5,12 +5,12 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}) {
   /** Reads of these keys reject until they are deleted from the set. */
   const unreadableKeys = new Set<string>();
   let shouldFailNextWrite = false;
-  let readGate: Promise<void> | undefined;
-  let writeGate: Promise<void> | undefined;
+  let readsResumedPromise: Promise<void> | undefined;
+  let writesResumedPromise: Promise<void> | undefined;
 
   const storage: KeyValueStore = {
     async getItem(key) {
-      await readGate;
+      await readsResumedPromise;
       if (unreadableKeys.has(key)) {
         throw new Error(`Injected read failure for key ${key}`);
       }
@@ -18,7 +18,7 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}) {
     },
     getAllKeys: async () => [...entries.keys()],
     async setMany(newEntries) {
-      await writeGate;
+      await writesResumedPromise;
       if (shouldFailNextWrite) {
         shouldFailNextWrite = false;
         throw new Error('Injected write failure');
@@ -37,14 +37,16 @@ export function createFakeStorage(initialEntries: Record<string, string> = {}) {
     /** Reads stay pending until the returned function is called. */
     pauseReads() {
       let resume = () => {};
-      readGate = new Promise(resolve => (resume = resolve));
+      readsResumedPromise = new Promise(resolve => (resume = resolve));
       return resume;
     },
     /** Writes stay pending until the returned function is called. */
     pauseWrites() {
       let resume = () => {};
-      writeGate = new Promise(resolve => (resume = resolve));
+      writesResumedPromise = new Promise(resolve => (resume = resolve));
       return resume;
     },
   };
 }
+
+export type FakeStorage = ReturnType<typeof createFakeStorage>;

@@ -7,7 +7,7 @@ import type { ImportOptions } from '../../tools/photos/importPhotos';
 import type { ApiPhoto, Taxon } from '../../tools/photos/iNaturalistApi';
 
 /** Each field overrides that of a usable CC BY photo by Thandi Nkosi. */
-export type FakePhoto = Partial<ApiPhoto> & { id: number };
+type FakePhoto = Partial<ApiPhoto> & { id: number };
 
 /** Each field overrides that of an active reptile species. */
 export interface FakeTaxon extends Partial<Omit<Taxon, 'taxon_photos'>> {

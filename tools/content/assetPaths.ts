@@ -3,16 +3,16 @@ import type { AssetPath } from '../../src/species/schema';
 
 export const BASE_MAP_ASSET: AssetPath = 'maps/base.webp';
 
-function toAssetName(text: string): string {
+function formatAssetName(text: string): string {
   return text.toLowerCase().replace(/[^a-z0-9]/g, '_');
 }
 
 export function getMapAsset(speciesId: string): AssetPath {
-  return `maps/${toAssetName(speciesId)}.webp`;
+  return `maps/${formatAssetName(speciesId)}.webp`;
 }
 
 export function getPhotographAsset(speciesId: string, fileName: string): AssetPath {
-  return `photos/${toAssetName(speciesId)}_${toAssetName(path.parse(fileName).name)}.webp`;
+  return `photos/${formatAssetName(speciesId)}_${formatAssetName(path.parse(fileName).name)}.webp`;
 }
 
 /** Follows Metro's rule: lower case, no extension, `/` becomes `_`, and other punctuation is dropped. */

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { existsSync, mkdirSync, readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -18,12 +17,4 @@ export function writeFileAtomically(filePath: string, contents: Buffer | string)
   mkdirSync(path.dirname(filePath), { recursive: true });
   writeFileSync(temporaryPath, contents);
   renameSync(temporaryPath, filePath);
-}
-
-/** Returns the first 16 hexadecimal digits of the SHA-256 of `parts`. */
-export function computeHash(...parts: (Buffer | string)[]): string {
-  return parts
-    .reduce((hash, part) => hash.update(part), createHash('sha256'))
-    .digest('hex')
-    .slice(0, 16);
 }

@@ -7,8 +7,9 @@ import { renderBaseMap } from '../maps/renderBaseMap';
 import { renderRangeLayer } from '../maps/renderRangeLayer';
 import { loadSourceData } from '../maps/sourceData';
 import { BASE_MAP_ASSET, getMapAsset } from './assetPaths';
+import { computeHash } from './computeHash';
 import type { Content } from './content';
-import { computeHash, listDirectory } from './files';
+import { listDirectory } from './files';
 import { PHOTOGRAPH_SETTINGS, renderPhotograph } from './renderPhotograph';
 
 const MAP_RENDERER_DIRECTORY = path.join(__dirname, '../maps');

@@ -1,5 +1,6 @@
 import path from 'node:path';
-import { computeHash, readFileIfExists } from './files';
+import { computeHash } from './computeHash';
+import { readFileIfExists } from './files';
 import type { ImageJob } from './imageJobs';
 
 export const MANIFEST_FILE = 'buildHashes.txt';

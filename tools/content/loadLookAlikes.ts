@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { z } from 'zod';
-import { findDuplicates, type Fault } from './fault';
+import type { Fault } from './fault';
 import { listDirectory } from './files';
+import { findDuplicates } from './findDuplicates';
 import { readYamlFile } from './readYamlFile';
 
 const pairSchema = z.strictObject({

@@ -2,8 +2,9 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import type { AssetPath } from '../../src/species/schema';
 import { assembleCatalog } from './assembleCatalog';
+import { computeHash } from './computeHash';
 import { listIllustrationAssets, type Content } from './content';
-import { computeHash, listDirectory } from './files';
+import { listDirectory } from './files';
 import { generateTextFiles } from './generateTextFiles';
 import { listImageJobs, type ImageJob } from './imageJobs';
 

@@ -1,6 +1,7 @@
 import { getSurface, isRangeVisible } from '../maps/rangeCoverage';
 import type { Account } from './accountSchema';
-import { findDuplicates, type Fault } from './fault';
+import type { Fault } from './fault';
+import { findDuplicates } from './findDuplicates';
 import { findSelfCrossing } from './findSelfCrossing';
 import { getSpeciesFile } from './loadSpecies';
 

@@ -1,8 +1,10 @@
 import path from 'node:path';
 import type { AssetPath } from '../../src/species/schema';
+import { computeHash } from './computeHash';
 import { listIllustrationAssets, type SpeciesIllustrations } from './content';
-import { findDuplicates, type Fault } from './fault';
-import { computeHash, readFileIfExists } from './files';
+import type { Fault } from './fault';
+import { readFileIfExists } from './files';
+import { findDuplicates } from './findDuplicates';
 import { getSpeciesFile } from './loadSpecies';
 
 const MIN_IMAGE_COUNT = 3;

@@ -20,7 +20,7 @@ export const BUILD_NAMES = [
   'dwarfAdder',
   'sidewinder',
 ] as const;
-export const HEAD_SHAPE_NAMES = [
+const HEAD_SHAPE_NAMES = [
   'viper',
   'dwarfViper',
   'nightAdder',
@@ -65,8 +65,8 @@ export const POSE_NAMES = [
 const VIEW_NAMES = ['body', 'head', 'scales', 'headTop', 'hood', 'inflated', 'gape', 'arched'] as const;
 const REQUIRED_VIEW_NAMES = ['body', 'head', 'scales'] as const;
 
-const multiplier = z.number().min(0.5).max(1.8);
-const sentence = z
+const multiplierSchema = z.number().min(0.5).max(1.8);
+const sentenceSchema = z
   .string()
   .min(10)
   .max(240)
@@ -84,15 +84,15 @@ const bodySchema = z.strictObject({
 });
 const headSchema = z.strictObject({
   shape: z.enum(HEAD_SHAPE_NAMES),
-  size: multiplier,
-  width: multiplier,
-  height: multiplier,
+  size: multiplierSchema,
+  width: multiplierSchema,
+  height: multiplierSchema,
   eyeSize: z.number().min(0).max(1.8),
   eyesOnTop: z.boolean(),
   pupil: z.enum(['round', 'vertical', 'keyhole']),
   iris: colorSchema,
   snoutTilt: z.number().min(-1).max(1),
-  snoutLength: multiplier,
+  snoutLength: multiplierSchema,
   overhang: z.number().min(0).max(0.4),
   beak: fractionSchema,
   raisedBrow: fractionSchema,
@@ -111,7 +111,7 @@ const scalesSchema = z.strictObject({
 });
 
 const appearanceFields = {
-  description: sentence,
+  description: sentenceSchema,
   color: colorSchema,
   belly: colorSchema,
   pose: z.enum(POSE_NAMES).optional(),
@@ -124,7 +124,11 @@ const appearanceFields = {
 };
 const formSchema = z.strictObject(appearanceFields).partial({ color: true, belly: true });
 const formNameSchema = z.string().regex(/^[a-z]+$/, 'Expected a form name of lowercase letters');
-const imageSchema = z.strictObject({ view: z.enum(VIEW_NAMES), form: formNameSchema.optional(), caption: sentence });
+const imageSchema = z.strictObject({
+  view: z.enum(VIEW_NAMES),
+  form: formNameSchema.optional(),
+  caption: sentenceSchema,
+});
 
 export type ImageEntry = z.output<typeof imageSchema>;
 

@@ -1,12 +1,6 @@
 import { HEAD_SHAPES, PATTERNS, SCALE_TYPES, type AssetPath } from '../../src/species/schema';
+import type { IllustrationImage } from '../content/illustrationLibrary';
 import { getImageName, type Illustration, type ImageEntry, type ViewName } from './illustrationSchema';
-
-export interface SpeciesImage {
-  name: string;
-  asset: AssetPath;
-  caption: string;
-  description: string;
-}
 
 const VIEW_DESCRIPTIONS: Record<ViewName, string> = {
   body: 'The whole snake.',
@@ -28,7 +22,7 @@ export function getImageAsset(speciesId: string, image: ImageEntry): AssetPath {
 }
 
 /** Lists a species' images in carousel order. The first shows the whole snake. */
-export function listSpeciesImages(speciesId: string, illustration: Illustration): SpeciesImage[] {
+export function listSpeciesImages(speciesId: string, illustration: Illustration): IllustrationImage[] {
   return illustration.images.map(image => {
     const { description } = image.form ? illustration.forms[image.form] : illustration;
     return {

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import { existsSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
 import type { AssetPath } from '../../src/species/schema';
+import { computeHash } from '../content/computeHash';
 import type { RenderJob } from './renderJobs';
 
 /** Increase this after a change to the drawing code, to render every image again. Presets are part of each hash. */
@@ -13,10 +13,7 @@ const MANIFEST_FILE_NAME = 'illustrationHashes.json';
 export type Manifest = Record<AssetPath, string>;
 
 export function hashJob(job: RenderJob): string {
-  return createHash('sha256')
-    .update(JSON.stringify([RENDERER_VERSION, job]))
-    .digest('hex')
-    .slice(0, 16);
+  return computeHash(JSON.stringify([RENDERER_VERSION, job]));
 }
 
 export function readManifest(outputDirectory: string): Manifest {

@@ -17,9 +17,9 @@ export interface TraitSpecimen {
 }
 
 /** One neutral palette, so that the pictures differ only in the trait. */
-const GROUND = '#9a8460';
-const DARK = '#33281c';
-const PALE = '#e8dcba';
+const GROUND_COLOR = '#9a8460';
+const DARK_COLOR = '#33281c';
+const PALE_COLOR = '#e8dcba';
 
 const HEAD_SHAPE_TRAITS: Record<HeadShape, Trait> = {
   distinct_triangular: { build: 'adder', scales: {}, head: { width: 1.05, iris: '#c9b070' } },
@@ -37,10 +37,10 @@ const SCALE_TYPE_TRAITS: Record<ScaleType, Trait> = {
   glossy_overlapping: { build: 'blind', color: '#453a2c', scales: { rows: 22, gloss: 1 } },
   rough: {
     build: 'adder',
-    scales: { rows: 29, keel: 1, gap: 0.35, gloss: 0, skin: DARK },
+    scales: { rows: 29, keel: 1, gap: 0.35, gloss: 0, skin: DARK_COLOR },
     layers: [
-      { type: 'scaleMarks', part: 'base', color: DARK, opacity: 0.6 },
-      { type: 'stipple', color: DARK, opacity: 0.4 },
+      { type: 'scaleMarks', part: 'base', color: DARK_COLOR, opacity: 0.6 },
+      { type: 'stipple', color: DARK_COLOR, opacity: 0.4 },
     ],
   },
 };
@@ -49,14 +49,14 @@ const PATTERN_TRAITS: Record<Pattern, Trait> = {
   plain: {},
   speckled: {
     layers: [
-      { type: 'speckles', color: DARK, density: 0.2 },
-      { type: 'speckles', color: PALE, density: 0.12 },
+      { type: 'speckles', color: DARK_COLOR, density: 0.2 },
+      { type: 'speckles', color: PALE_COLOR, density: 0.12 },
     ],
   },
   spotted: {
     layers: [0, 0.5].map(at => ({
       type: 'blotches',
-      color: DARK,
+      color: DARK_COLOR,
       count: 46,
       at,
       offset: at,
@@ -65,12 +65,34 @@ const PATTERN_TRAITS: Record<Pattern, Trait> = {
     })),
   },
   blotched: {
-    layers: [{ type: 'blotches', color: DARK, count: 27, width: 0.72, length: 0.64, outline: PALE, irregularity: 0.7 }],
+    layers: [
+      {
+        type: 'blotches',
+        color: DARK_COLOR,
+        count: 27,
+        width: 0.72,
+        length: 0.64,
+        outline: PALE_COLOR,
+        irregularity: 0.7,
+      },
+    ],
   },
-  banded: { layers: [{ type: 'bands', color: DARK, count: 34, width: 0.45, irregularity: 0.05 }] },
-  striped: { layers: [0, 0.42].map(at => ({ type: 'stripe', color: DARK, at, width: 0.17, outline: PALE })) },
+  banded: { layers: [{ type: 'bands', color: DARK_COLOR, count: 34, width: 0.45, irregularity: 0.05 }] },
+  striped: {
+    layers: [0, 0.42].map(at => ({ type: 'stripe', color: DARK_COLOR, at, width: 0.17, outline: PALE_COLOR })),
+  },
   chevron: {
-    layers: [{ type: 'chevrons', color: DARK, count: 34, width: 0.36, slant: 1.6, outline: PALE, irregularity: 0.05 }],
+    layers: [
+      {
+        type: 'chevrons',
+        color: DARK_COLOR,
+        count: 34,
+        width: 0.36,
+        slant: 1.6,
+        outline: PALE_COLOR,
+        irregularity: 0.05,
+      },
+    ],
   },
 };
 
@@ -86,8 +108,8 @@ export function listTraitSpecimens(): TraitSpecimen[] {
       scene,
       specimen: createSpecimen(group, {
         build: 'moderate',
-        color: GROUND,
-        belly: PALE,
+        color: GROUND_COLOR,
+        belly: PALE_COLOR,
         scales: { rows: 31, gloss: 0.3 },
         forms: {},
         layers: layers.map(layer => layerSchema.parse(layer)),

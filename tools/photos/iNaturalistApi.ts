@@ -1,7 +1,8 @@
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { z } from 'zod';
-import { computeHash, writeFileAtomically } from '../content/files';
+import { computeHash } from '../content/computeHash';
+import { writeFileAtomically } from '../content/files';
 import type { HttpGet } from './httpClient';
 
 /** Long enough to resume and review a run, and short enough that a changed license is noticed. */

@@ -71,16 +71,16 @@ test('a photograph goes from the server through the build to the head of the car
 
 describe('taxon resolution', () => {
   const expectedTaxon = { id: 9, name: 'Bitis nova', curatedPhotos: createPhotos(99) };
-  const decoy = { curatedPhotos: createPhotos(11) };
+  const otherTaxonFields = { curatedPhotos: createPhotos(11) };
 
   test.each([
     [
       'ignores a complex, a subspecies and a plant of the same name',
       {},
       [
-        { ...PUFF_ADDER, ...decoy, rank: 'complex' },
-        { ...decoy, id: 2, name: 'Bitis arietans somalica', rank: 'subspecies' },
-        { ...PUFF_ADDER, ...decoy, id: 3, iconic_taxon_name: 'Plantae' },
+        { ...PUFF_ADDER, ...otherTaxonFields, rank: 'complex' },
+        { ...otherTaxonFields, id: 2, name: 'Bitis arietans somalica', rank: 'subspecies' },
+        { ...PUFF_ADDER, ...otherTaxonFields, id: 3, iconic_taxon_name: 'Plantae' },
         { ...expectedTaxon, name: 'Bitis arietans' },
       ],
     ],
@@ -95,7 +95,7 @@ describe('taxon resolution', () => {
       [{ ...expectedTaxon, names: [{ name: 'Bitis arietans', locale: 'sci' }] }],
     ],
     ['tries the account’s synonyms', { synonyms: ['Bitis nova'] }, [expectedTaxon]],
-    ['prefers taxonKey to the name', { taxonKey: '9' }, [{ ...PUFF_ADDER, ...decoy }, expectedTaxon]],
+    ['prefers taxonKey to the name', { taxonKey: '9' }, [{ ...PUFF_ADDER, ...otherTaxonFields }, expectedTaxon]],
   ])('%s', async (_, fields, serverTaxa) => {
     fixture.writeSpecies('puff-adder', fields);
     taxa.push(...serverTaxa);

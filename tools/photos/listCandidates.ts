@@ -32,7 +32,7 @@ function getDownloadUrl({ id, url }: ApiPhoto): string | null {
   return match ? `${match[1]}large${match[2]}` : null;
 }
 
-function toCandidates(photo: ApiPhoto, authorName: string | null | undefined): Candidate[] {
+function createCandidates(photo: ApiPhoto, authorName: string | null | undefined): Candidate[] {
   const license = LICENSES_BY_CODE[photo.license_code ?? ''];
   const downloadUrl = getDownloadUrl(photo);
   const author = authorName?.trim() ?? '';
@@ -52,7 +52,7 @@ function getObservationAuthor(photo: ApiPhoto, { user }: Observation): string | 
 /** Takes one photo from each observation, because the rest show the same animal. */
 function listObservationCandidates(observations: Observation[]): Candidate[] {
   return observations.flatMap(observation =>
-    observation.photos.flatMap(photo => toCandidates(photo, getObservationAuthor(photo, observation))).slice(0, 1),
+    observation.photos.flatMap(photo => createCandidates(photo, getObservationAuthor(photo, observation))).slice(0, 1),
   );
 }
 
@@ -66,7 +66,7 @@ export async function listCandidates(
     uniqBy(candidates, 'photoId').filter(({ photoId }) => !excludedIds.has(photoId));
 
   const candidates = selectCandidates([
-    ...(taxon.taxon_photos ?? []).flatMap(({ photo }) => toCandidates(photo, photo.attribution_name)),
+    ...(taxon.taxon_photos ?? []).flatMap(({ photo }) => createCandidates(photo, photo.attribution_name)),
     ...listObservationCandidates(await api.listObservations(taxon.id, 'region')),
   ]);
   return candidates.length > 0

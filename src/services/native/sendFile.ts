@@ -17,11 +17,11 @@ export async function sendFile(path: string, subject: string): Promise<SendResul
   const shareOptions = { subject, url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false };
   const isAndroid = Platform.OS === 'android';
 
-  const mailResult = await (isAndroid ? mailOnAndroid(mailOptions) : mailOnIos(mailOptions));
+  const mailResult = await (isAndroid ? openAndroidMailComposer(mailOptions) : openIosMailComposer(mailOptions));
   if (mailResult !== 'unavailable') {
     return mailResult;
   }
-  return isAndroid ? shareOnAndroid(shareOptions) : shareOnIos(shareOptions);
+  return isAndroid ? openAndroidShareSheet(shareOptions) : openIosShareSheet(shareOptions);
 }
 
 function getMimeType(path: string): string {
@@ -32,7 +32,7 @@ function getMimeType(path: string): string {
   return mimeType;
 }
 
-function mailOnIos(options: MailOptions): Promise<SendResult> {
+function openIosMailComposer(options: MailOptions): Promise<SendResult> {
   return new Promise((resolve, reject) => {
     Mailer.mail(options, (error, event) => {
       if (error === 'not_available') {
@@ -48,7 +48,7 @@ function mailOnIos(options: MailOptions): Promise<SendResult> {
   });
 }
 
-function shareOnIos(options: ShareOptions): Promise<SendResult> {
+function openIosShareSheet(options: ShareOptions): Promise<SendResult> {
   return Share.open(options).then(
     ({ success }) => (success ? 'sent' : 'cancelled'),
     () => 'unavailable',
@@ -56,12 +56,12 @@ function shareOnIos(options: ShareOptions): Promise<SendResult> {
 }
 
 /** On Android the library calls back only when it cannot launch a mail app. */
-function mailOnAndroid(options: MailOptions): Promise<SendResult> {
+function openAndroidMailComposer(options: MailOptions): Promise<SendResult> {
   return launchAndroidActivity(onFailure => Mailer.mail(options, onFailure));
 }
 
 /** The resolved value is ignored: many share targets return RESULT_CANCELED after a successful send. */
-function shareOnAndroid(options: ShareOptions): Promise<SendResult> {
+function openAndroidShareSheet(options: ShareOptions): Promise<SendResult> {
   return launchAndroidActivity(onFailure => Share.open(options).catch(onFailure));
 }
 

@@ -65,28 +65,35 @@ test('round-trips a list of several batches', () => {
   expectRoundTrip(buildSightings(600));
 });
 
-test('round-trips any text that the editor accepts, and an independent parser agrees', () => {
+describe('for any text that the editor accepts', () => {
   const character = fc.oneof(
     fc.constantFrom(...'",;\t\r\n\'=+-@ \0\ufeff\ufffd', '\ud83d'),
     fc.string({ unit: 'binary', minLength: 1, maxLength: 1 }),
   );
   const text = fc.string({ unit: character, maxLength: 30 });
-  fc.assert(
-    fc.property(fc.array(fc.tuple(text, text), { minLength: 1, maxLength: 4 }), texts => {
-      const sightings = buildSightings(texts.length).map((sighting, index) => {
-        const [placeText, notes] = texts[index];
-        const { details } = parseDetails({ placeText, notes, latitudeText: '', longitudeText: '', countText: '1' });
-        return { ...sighting, ...details! };
-      });
-
-      expectRoundTrip(sightings);
-      parseIndependently(sightings)
-        .slice(1)
-        .forEach((record, index) => {
-          expect([sightings[index].notes, `'${sightings[index].notes}`]).toContain(record[8]);
-          expect(record[8]).not.toMatch(/^[=+\-@]/);
-        });
+  const sightingsArbitrary = fc.array(fc.tuple(text, text), { minLength: 1, maxLength: 4 }).map(texts =>
+    buildSightings(texts.length).map((sighting, index) => {
+      const [placeText, notes] = texts[index];
+      const { details } = parseDetails({ placeText, notes, latitudeText: '', longitudeText: '', countText: '1' });
+      return { ...sighting, ...details! };
     }),
-    { seed: 1, numRuns: 200 },
   );
+
+  test('round-trips', () => {
+    fc.assert(fc.property(sightingsArbitrary, expectRoundTrip), { seed: 1, numRuns: 200 });
+  });
+
+  test('gives an independent parser the notes, with any formula escaped', () => {
+    fc.assert(
+      fc.property(sightingsArbitrary, sightings => {
+        parseIndependently(sightings)
+          .slice(1)
+          .forEach((record, index) => {
+            expect([sightings[index].notes, `'${sightings[index].notes}`]).toContain(record[8]);
+            expect(record[8]).not.toMatch(/^[=+\-@]/);
+          });
+      }),
+      { seed: 1, numRuns: 200 },
+    );
+  });
 });

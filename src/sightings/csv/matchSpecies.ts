@@ -4,7 +4,7 @@ import type { SpeciesReference } from '../schema';
 import { createSpeciesReference } from '../sightingSpecies';
 
 /** `reference` is unlisted, under the given names, unless they identify exactly one species. */
-export interface SpeciesMatch {
+interface SpeciesMatch {
   reference: SpeciesReference;
   /** The species that the names could mean, when there are several. */
   candidates: Species[];

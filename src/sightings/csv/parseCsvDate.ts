@@ -88,7 +88,7 @@ function parseOffset(text: string): string | undefined {
 }
 
 /** Noon, or now when the date is today and noon is still to come. */
-function parseDateAlone(date: string, nowMs: number): CsvDate {
+function parseDateOnly(date: string, nowMs: number): CsvDate {
   const wallClock = `${date}T12:00:00`;
   if (!isWallClock(wallClock)) {
     return INVALID_DATE;
@@ -121,5 +121,5 @@ export function parseCsvDate(cell: string, fileOrder: DateOrder | null, nowMs: n
   if ('error' in datePart) {
     return datePart;
   }
-  return datePart.remainingText === '' ? parseDateAlone(datePart.date, nowMs) : parseDateAndTime(datePart);
+  return datePart.remainingText === '' ? parseDateOnly(datePart.date, nowMs) : parseDateAndTime(datePart);
 }

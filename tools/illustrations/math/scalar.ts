@@ -31,9 +31,15 @@ export function sampleSpline(knots: readonly number[], fraction: number): number
   const last = knots.length - 1;
   const position = clamp(fraction) * last;
   const index = Math.min(Math.floor(position), last - 1);
-  const t = position - index;
+  const segmentFraction = position - index;
   const chord = knots[index + 1] - knots[index];
   const startSlope = index > 0 ? (knots[index + 1] - knots[index - 1]) / 2 : chord;
   const endSlope = index + 1 < last ? (knots[index + 2] - knots[index]) / 2 : chord;
-  return knots[index] + t * chord + t * (1 - t) * ((1 - t) * (startSlope - chord) - t * (endSlope - chord));
+  return (
+    knots[index] +
+    segmentFraction * chord +
+    segmentFraction *
+      (1 - segmentFraction) *
+      ((1 - segmentFraction) * (startSlope - chord) - segmentFraction * (endSlope - chord))
+  );
 }

@@ -1,7 +1,6 @@
 import { getLength } from '../math/scalar';
 
-/* Offsets of the attributes within a vertex. */
-export const POSITION = 0;
+/* Offsets of the attributes within a vertex. The position is at offsets 0 to 2. */
 export const NORMAL = 3;
 /** The unit direction of increasing ring index. */
 export const TANGENT = 6;

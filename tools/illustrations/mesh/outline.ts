@@ -33,7 +33,7 @@ function getSnoutProjection(height: number, beak: number): number {
 }
 
 /** Adds the lips, the brow, the jaw muscles and the projecting snout to `point`, in place. */
-function sculptHead(specimen: Specimen, section: Section, x: number, y: number, point: Vector): void {
+function applyHeadRelief(specimen: Specimen, section: Section, x: number, y: number, point: Vector): void {
   const { head } = specimen;
   const axial = getAxialPosition(specimen, x);
   const definition = head.scalation === 'blind' ? 0 : clamp((head.squareness - 2) / 1.2);
@@ -68,7 +68,7 @@ function sculptHead(specimen: Specimen, section: Section, x: number, y: number, 
 export function getOutlinePoint(specimen: Specimen, section: Section, x: number, y: number): Vector {
   const point = getSectionPoint(section, y);
   if (x < 1.2) {
-    sculptHead(specimen, section, x, y, point);
+    applyHeadRelief(specimen, section, x, y, point);
   }
   return point;
 }

@@ -50,7 +50,7 @@ function limitCurvature(nodes: Node[], bendRadii: number[], spacing: number): vo
   }
 }
 
-function getSide(start: Node, end: Node, point: Node): number {
+function getOrientation(start: Node, end: Node, point: Node): number {
   return Math.sign((end.x - start.x) * (point.y - start.y) - (end.y - start.y) * (point.x - start.x));
 }
 
@@ -58,8 +58,8 @@ function getSide(start: Node, end: Node, point: Node): number {
 function findCrossings(nodes: Node[]): [number, number][] {
   const crossings: [number, number][] = [];
   const isStraddled = (first: number, second: number): boolean =>
-    getSide(nodes[first], nodes[first + 1], nodes[second]) !==
-    getSide(nodes[first], nodes[first + 1], nodes[second + 1]);
+    getOrientation(nodes[first], nodes[first + 1], nodes[second]) !==
+    getOrientation(nodes[first], nodes[first + 1], nodes[second + 1]);
   for (let first = 0; first < NODE_COUNT - 1; first++) {
     for (let second = first + 2; second < NODE_COUNT - 1; second++) {
       if (isStraddled(first, second) && isStraddled(second, first)) {
@@ -73,20 +73,22 @@ function findCrossings(nodes: Node[]): [number, number][] {
 /** Pushes apart the parts of the body that lie side by side, and leaves those that cross. */
 function separateNodes(nodes: Node[], radii: number[], spacing: number, crossings: [number, number][]): void {
   const neighborCount = Math.ceil(4 / spacing);
-  const crossingReach = 6 / spacing;
+  const crossingNodeRadius = 6 / spacing;
   for (let first = 0; first < NODE_COUNT; first++) {
     for (let second = first + neighborCount; second < NODE_COUNT; second++) {
       const offsetX = nodes[second].x - nodes[first].x;
       const offsetY = nodes[second].y - nodes[first].y;
-      const push = 0.15 * ((radii[first] + radii[second] + CLEARANCE) / getLength(offsetX, offsetY) - 1);
+      const repulsion = 0.15 * ((radii[first] + radii[second] + CLEARANCE) / getLength(offsetX, offsetY) - 1);
       if (
-        push > 0 &&
-        !crossings.some(([a, b]) => Math.max(Math.abs(a - first), Math.abs(b - second)) < crossingReach)
+        repulsion > 0 &&
+        !crossings.some(
+          ([earlier, later]) => Math.max(Math.abs(earlier - first), Math.abs(later - second)) < crossingNodeRadius,
+        )
       ) {
-        nodes[first].x -= offsetX * push;
-        nodes[first].y -= offsetY * push;
-        nodes[second].x += offsetX * push;
-        nodes[second].y += offsetY * push;
+        nodes[first].x -= offsetX * repulsion;
+        nodes[first].y -= offsetY * repulsion;
+        nodes[second].x += offsetX * repulsion;
+        nodes[second].y += offsetY * repulsion;
       }
     }
   }
@@ -110,7 +112,10 @@ export function fitGroundPath(specimen: Specimen, layout: Layout, startDistance 
     distance < specimen.head.length * 1.1 ? length : Math.max(radii[index], 0.7) * MINIMUM_BEND_RADIUS,
   );
   let nodes = resampleNodes(
-    Array.from({ length: 400 }, (_, i) => ({ x: mirror * sampleSpline(xs, i / 399), y: sampleSpline(ys, i / 399) })),
+    Array.from({ length: 400 }, (_, index) => ({
+      x: mirror * sampleSpline(xs, index / 399),
+      y: sampleSpline(ys, index / 399),
+    })),
     length,
   );
   const crossings = findCrossings(nodes);

@@ -7,21 +7,21 @@ import { createTestIllustration } from '../testIllustration';
 import { createArchedSpine, createRearedSpine, createRestingSpine } from './poses';
 import { getFrame } from './spine';
 
-const STEP = 0.5;
+const NODE_SPACING = 0.5;
 /** Parts nearer than this along the body are neighbors, not separate coils. */
 const NEIGHBOR_DISTANCE = 5;
 
 function listNodes(specimen, spine) {
-  return Array.from({ length: Math.floor(specimen.length / STEP) }, (_, index) => {
-    const { halfWidth, upperHeight, lowerHeight } = getSection(specimen, index * STEP);
-    return { ...getFrame(spine, index * STEP), halfWidth, halfHeight: (upperHeight + lowerHeight) / 2 };
+  return Array.from({ length: Math.floor(specimen.length / NODE_SPACING) }, (_, index) => {
+    const { halfWidth, upperHeight, lowerHeight } = getSection(specimen, index * NODE_SPACING);
+    return { ...getFrame(spine, index * NODE_SPACING), halfWidth, halfHeight: (upperHeight + lowerHeight) / 2 };
   });
 }
 
 /** Returns the least separation of two coils, where 1 means that they touch. */
 function getLeastSeparation(nodes) {
   const separations = nodes.map((first, index) =>
-    nodes.slice(index + NEIGHBOR_DISTANCE / STEP).map(second => {
+    nodes.slice(index + NEIGHBOR_DISTANCE / NODE_SPACING).map(second => {
       const [x, y, z] = first.center.map((value, axis) => value - second.center[axis]);
       return Math.hypot(
         Math.hypot(x, y) / (first.halfWidth + second.halfWidth),
@@ -37,7 +37,7 @@ function getLeastBendRadius(nodes) {
   return Math.min(
     ...nodes.slice(1).map((node, index) => {
       const turn = Math.hypot(...node.tangent.map((value, axis) => value - nodes[index].tangent[axis]));
-      return STEP / turn / node.halfWidth;
+      return NODE_SPACING / turn / node.halfWidth;
     }),
   );
 }

@@ -12,7 +12,7 @@ const MINIMUM_HEAD_CLEARANCE = 2.3;
 const REARED_LENGTH = 6.3;
 
 /** Rests the body behind `raisedLength` on the ground, and lifts each part over the later parts that it crosses. */
-function settleSpine(specimen: Specimen, spine: Spine, raisedLength: number): Spine {
+function resolveSpineContacts(specimen: Specimen, spine: Spine, raisedLength: number): Spine {
   const [xs, ys, tracedZs] = spine.coordinates;
   const spacing = spine.length / (SPINE_NODE_COUNT - 1);
   const sections = xs.map((_, index) =>
@@ -27,8 +27,8 @@ function settleSpine(specimen: Specimen, spine: Spine, raisedLength: number): Sp
     let lift = 0;
     const firstSupport = Math.ceil(Math.max(upper + (RAMP_LENGTH + 1) / spacing, raisedLength / spacing));
     for (let lower = firstSupport; lower < SPINE_NODE_COUNT; lower++) {
-      const reach = sections[upper].halfWidth + sections[lower].halfWidth;
-      const separation = getLength(xs[upper] - xs[lower], ys[upper] - ys[lower]) / reach;
+      const combinedHalfWidth = sections[upper].halfWidth + sections[lower].halfWidth;
+      const separation = getLength(xs[upper] - xs[lower], ys[upper] - ys[lower]) / combinedHalfWidth;
       if (separation < 0.97) {
         const stackHeight = depths[upper] + sections[lower].upperHeight + sections[lower].offset;
         const contactZ = restingZs[lower] + lifts[lower] + stackHeight * Math.sqrt(1 - separation * separation);
@@ -82,7 +82,7 @@ function raiseNeck(specimen: Specimen, getHeading: (distance: number) => number,
     toRadians(neckPitch) *
     (getBump(raisedLength - neckLength / 2, neckLength / 2, distance) +
       0.3 * smoothstep(raisedLength - neckLength / 2, head.length * 0.8, distance));
-  return settleSpine(specimen, traceSpine(specimen, getHeading, getPitch), raisedLength);
+  return resolveSpineContacts(specimen, traceSpine(specimen, getHeading, getPitch), raisedLength);
 }
 
 /** Raises the neck as far as the build allows while the head stays clear of the coils in the image. */
@@ -107,7 +107,7 @@ export function createRearedSpine(specimen: Specimen): Spine {
     const upright = lerp(4, 78, smoothstep(0.7, 1.75, x)) + 26 * smoothstep(1.6, 4.6, x);
     return toRadians(upright * smoothstep(REARED_LENGTH, REARED_LENGTH - 2, x));
   };
-  return settleSpine(specimen, traceSpine(specimen, getHeading, getPitch), raisedLength);
+  return resolveSpineContacts(specimen, traceSpine(specimen, getHeading, getPitch), raisedLength);
 }
 
 /** The neck arches and the snout presses on the ground, as a stiletto snake's does when it is threatened. */
@@ -118,5 +118,5 @@ export function createArchedSpine(specimen: Specimen): Spine {
     const x = distance / headLength;
     return toRadians(45 * getBump(3.1, 1.5, x) - 60 * smoothstep(2.3, 0.8, x));
   };
-  return settleSpine(specimen, traceSpine(specimen, getHeading, getPitch), headLength * 4.6);
+  return resolveSpineContacts(specimen, traceSpine(specimen, getHeading, getPitch), headLength * 4.6);
 }

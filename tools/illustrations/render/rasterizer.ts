@@ -2,7 +2,7 @@ import { getVertexOffset, type Mesh } from '../mesh/mesh';
 import { projectPoint, type Camera } from './camera';
 
 /** For each pixel: the nearest depth and, optionally, the mesh index, ring and column that it belongs to. */
-export interface Raster {
+interface Raster {
   width: number;
   height: number;
   depths: Float32Array;
@@ -12,14 +12,21 @@ export interface Raster {
 /** Projected vertices hold x, y, depth, ring and column. */
 const PROJECTED_SIZE = 5;
 
-function fillTriangle(raster: Raster, points: Float32Array, a: number, b: number, c: number, meshIndex: number): void {
+function fillTriangle(
+  raster: Raster,
+  points: Float32Array,
+  offsetA: number,
+  offsetB: number,
+  offsetC: number,
+  meshIndex: number,
+): void {
   const { width, depths, locations } = raster;
-  const originX = points[a];
-  const originY = points[a + 1];
-  const firstX = points[b] - originX;
-  const firstY = points[b + 1] - originY;
-  const secondX = points[c] - originX;
-  const secondY = points[c + 1] - originY;
+  const originX = points[offsetA];
+  const originY = points[offsetA + 1];
+  const firstX = points[offsetB] - originX;
+  const firstY = points[offsetB + 1] - originY;
+  const secondX = points[offsetC] - originX;
+  const secondY = points[offsetC + 1] - originY;
   const determinant = firstX * secondY - firstY * secondX;
   // Skips the triangles that face away from the camera.
   if (determinant > -1e-9) {
@@ -39,13 +46,15 @@ function fillTriangle(raster: Raster, points: Float32Array, a: number, b: number
         continue;
       }
       const pixel = row * width + column;
-      const depth = points[a + 2] * weightA + points[b + 2] * weightB + points[c + 2] * weightC;
+      const depth = points[offsetA + 2] * weightA + points[offsetB + 2] * weightB + points[offsetC + 2] * weightC;
       if (depth > depths[pixel]) {
         depths[pixel] = depth;
         if (locations) {
           locations[pixel * 3] = meshIndex;
-          locations[pixel * 3 + 1] = points[a + 3] * weightA + points[b + 3] * weightB + points[c + 3] * weightC;
-          locations[pixel * 3 + 2] = points[a + 4] * weightA + points[b + 4] * weightB + points[c + 4] * weightC;
+          locations[pixel * 3 + 1] =
+            points[offsetA + 3] * weightA + points[offsetB + 3] * weightB + points[offsetC + 3] * weightC;
+          locations[pixel * 3 + 2] =
+            points[offsetA + 4] * weightA + points[offsetB + 4] * weightB + points[offsetC + 4] * weightC;
         }
       }
     }

@@ -4,7 +4,7 @@ import { AMBIENT_VISIBILITY, KEY_VISIBILITY, NORMAL, VERTEX_SIZE, type Mesh } fr
 import { frameMeshes, projectPoint, type Camera, type Size } from './camera';
 import { renderDepths } from './rasterizer';
 
-export interface ShadowMap {
+interface ShadowMap {
   camera: Camera;
   depths: Float32Array;
 }

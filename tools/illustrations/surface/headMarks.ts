@@ -40,7 +40,7 @@ function createDistanceFunction(mark: ShapeMark): (x: number, y: number) => numb
   };
 }
 
-function getReach(mark: ShapeMark): number {
+function getMaximumX(mark: ShapeMark): number {
   if ('points' in mark) {
     return Math.max(...mark.points.map(([x]) => x)) + ('width' in mark ? mark.width : 0);
   }
@@ -61,9 +61,9 @@ export function createHeadMarkPainter(mark: HeadMark): Painter {
   const outlineColor = mark.outline ? parseColor(mark.outline) : undefined;
   const getDistance = createDistanceFunction(mark);
   const softness = 0.009 + mark.blur * 0.16;
-  const reach = getReach(mark) + softness + mark.outlineWidth * OUTLINE_WIDTH + 0.1;
+  const maximumX = getMaximumX(mark) + softness + mark.outlineWidth * OUTLINE_WIDTH + 0.1;
   return sample => {
-    if (sample.x > reach) {
+    if (sample.x > maximumX) {
       return;
     }
     const x = sample.x + sample.centerOffsetX * SCALE_SNAP;

@@ -64,7 +64,7 @@ export function createPatternPainter(specimen: Specimen): Painter {
 }
 
 /** Varies the tone from patch to patch, from scale to scale and within each scale. */
-function weatherSample({ head, seed }: Specimen, sample: SurfaceSample): void {
+function applyToneVariation({ head, seed }: Specimen, sample: SurfaceSample): void {
   const axial = sample.x * head.length + (seed & 127);
   const lateral = sample.across * sample.side * FLANK_LENGTH;
   const patch = 0.75 * sampleNoise(axial * 0.3, lateral * 0.45) + 0.4 * sampleNoise(axial * 1.7, lateral * 1.7);
@@ -105,7 +105,7 @@ function createSkinMaterial(specimen: Specimen, mesh: Mesh): Material {
     } else if (sample.kind === 'ventral') {
       sample.gloss = Math.max(scales.gloss * 0.8, 0.4);
     }
-    weatherSample(specimen, sample);
+    applyToneVariation(specimen, sample);
     if (sample.x < 0.8) {
       paintEye(vertex, sample);
     }

@@ -43,12 +43,12 @@ function createLabials(edges: number[], getY: (x: number) => number): ShieldOutl
   });
 }
 
-function spaceEvenly(start: number, end: number, count: number): number[] {
+function listIntervalEdges(start: number, end: number, count: number): number[] {
   return Array.from({ length: count + 1 }, (_, index) => start + ((end - start) * index) / count);
 }
 
 /** The `x` of the sutures on an adder's or a python's upper lip. */
-export const SMALL_LABIAL_EDGES = spaceEvenly(0.05, 0.88, 13);
+export const SMALL_LABIAL_EDGES = listIntervalEdges(0.05, 0.88, 13);
 
 // prettier-ignore
 function createRostral(length: number): ShieldOutline {
@@ -59,7 +59,7 @@ function createRostral(length: number): ShieldOutline {
 function createLowerJaw(labialCount: number, labialY: number): ShieldOutline[] {
   return [
     [-1,0.7, 0.06,0.7, 0.065,1.2, 0.11,1.5, 0.11,1.8, -1,1.8],
-    ...createLabials(spaceEvenly(0.06, 0.89, labialCount), x => labialY + 0.1 * Math.max(0, 1 - x * 2.2)),
+    ...createLabials(listIntervalEdges(0.06, 0.89, labialCount), x => labialY + 0.1 * Math.max(0, 1 - x * 2.2)),
     [0.05,1.1, 0.37,1.1, 0.4,1.36, 0.38,1.5, 0.05,1.5],
     [0.3,1.1, 0.56,1.15, 0.63,1.3, 0.58,1.43, 0.48,1.5, 0.3,1.5],
   ];
