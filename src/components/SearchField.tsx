@@ -24,7 +24,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
       <Icon glyph={Search} color="textSecondary" size={18} />
       <TextInput
         aria-label="Search species"
-        placeholder={isLargeText ? 'Search' : 'Common, scientific or local name'}
+        placeholder={isLargeText ? 'Search' : 'English, local or Latin name'}
         placeholderTextColor={colors.textSecondary}
         value={query}
         onChangeText={onChangeQuery}

@@ -58,7 +58,7 @@ export function SpeciesRow({ species, note, onPress }: SpeciesRowProps): ReactEl
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
   stackedRow: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  text: { flex: 1, paddingRight: SPACING.xs },
+  text: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
   badges: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm, marginTop: SPACING.xs },
   note: { marginTop: SPACING.xs },
 });

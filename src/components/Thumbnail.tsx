@@ -31,10 +31,11 @@ export function Thumbnail({ asset, width, isDimmed = false }: ThumbnailProps): R
 const useStyles = createThemedStyles(colors => ({
   frame: {
     aspectRatio: IMAGE_ASPECT_RATIO,
-    overflow: 'hidden',
+    alignItems: 'center',
+    justifyContent: 'center',
     borderRadius: RADIUS.medium,
     backgroundColor: colors.imageBackdrop,
   },
-  image: { width: '100%', height: '100%' },
+  image: { width: '92%', height: '92%' },
   dimmed: { opacity: 0.4 },
 }));

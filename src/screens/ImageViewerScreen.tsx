@@ -68,7 +68,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
         />
         <AppText variant="caption" color="textSecondary" style={styles.position}>
           {index + 1} / {photos.length}
-          {!isLargeText && ' · Pinch or double-tap to zoom'}
+          {!isLargeText && ' · Pinch to zoom'}
         </AppText>
         <IconButton
           icon={ChevronRight}

@@ -147,6 +147,14 @@ describe('with corrupt settings', () => {
     expect(loadResult).toEqual({ sightings: buildSightings(255), settings: DEFAULT_SETTINGS, failure: null });
   });
 
+  test('records the format version again with the next sighting', async () => {
+    const { storage, runExclusive } = await openRepository(entries);
+
+    await runExclusive(session => session.upsertSighting(buildSightings(256)[255]));
+
+    expect(JSON.parse(storage.entries.get('settings'))).toMatchObject({ schemaVersion: 1 });
+  });
+
   test('keeps the corrupt text when the settings are next written', async () => {
     const { storage, runExclusive } = await openRepository(entries);
 

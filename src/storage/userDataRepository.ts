@@ -37,16 +37,24 @@ function createSession(storage: KeyValueStore, migrationSteps: readonly Migratio
     return userData;
   }
 
+  /** Keeps a stored value that does not parse under another key. */
+  function getSettingsEntries({ settingsText }: UserData, settings: Settings): Record<string, string> {
+    const entries = { [SETTINGS_KEY]: serializeSettings({ settings, schemaVersion }) };
+    const isCorrupt = settingsText !== null && parseSettings(settingsText) === null;
+    return isCorrupt ? { ...entries, [CORRUPT_SETTINGS_KEY]: settingsText } : entries;
+  }
+
   async function writePages(updatePages: (pages: Page[]) => Page[]): Promise<void> {
     const data = getWritableData();
     const { pages, entries } = serializeChangedPages(data.pages, updatePages(data.pages));
     if (Object.keys(entries).length === 0) {
       return;
     }
-    // The first write records the format version together with the data.
-    const settingsText = data.settingsText ?? serializeSettings({ settings: data.settings, schemaVersion });
-    await storage.setMany(data.settingsText === null ? { ...entries, [SETTINGS_KEY]: settingsText } : entries);
-    userData = { ...data, pages, settingsText };
+    // Pages are never written without a readable format version, which a later migration depends on.
+    const hasVersion = data.settingsText !== null && parseSettings(data.settingsText) !== null;
+    const settingsEntries = hasVersion ? {} : getSettingsEntries(data, data.settings);
+    await storage.setMany({ ...entries, ...settingsEntries });
+    userData = { ...data, pages, settingsText: settingsEntries[SETTINGS_KEY] ?? data.settingsText };
   }
 
   return {
@@ -60,13 +68,9 @@ function createSession(storage: KeyValueStore, migrationSteps: readonly Migratio
     deleteSighting: id => writePages(pages => replaceInPages(pages, id, []) ?? pages),
     async writeSettings(settings) {
       const data = getWritableData();
-      const settingsText = serializeSettings({ settings, schemaVersion });
-      const entries: Record<string, string> = { [SETTINGS_KEY]: settingsText };
-      if (data.settingsText !== null && parseSettings(data.settingsText) === null) {
-        entries[CORRUPT_SETTINGS_KEY] = data.settingsText;
-      }
+      const entries = getSettingsEntries(data, settings);
       await storage.setMany(entries);
-      userData = { ...data, settings, settingsText };
+      userData = { ...data, settings, settingsText: entries[SETTINGS_KEY] };
     },
   };
 }

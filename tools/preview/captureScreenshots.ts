@@ -2,8 +2,10 @@
 import { parseArgs } from 'node:util';
 import { ALL_SCENES } from './allScenes';
 import { openScene, type Variant } from './openScene';
+import { enterSearchQuery } from './pageActions';
 import { startPreviewBrowser, type PreviewBrowser } from './previewBrowser';
 import { buildPreview } from './previewServer';
+import type { Scene } from './scene';
 
 const OUTPUT_DIRECTORY = 'out/screenshots';
 
@@ -17,12 +19,20 @@ const VARIANTS: Record<string, Variant> = {
   'tablet-dark': { device: 'tablet', colorScheme: 'dark' },
 };
 
+/** Only for the screenshots: the browser tests fail any scene that logs an error. */
+const CRASH_SCENE: Scene = {
+  async show(page) {
+    await page.evaluate('String.prototype.normalize = undefined');
+    await enterSearchQuery(page, 'cobra');
+  },
+};
+
 function filterByName<Value>(values: Record<string, Value>, pattern = ''): [string, Value][] {
   return Object.entries(values).filter(([name]) => new RegExp(pattern).test(name));
 }
 
 async function captureVariant(browser: PreviewBrowser, variantName: string, scenePattern?: string): Promise<void> {
-  for (const [sceneName, scene] of filterByName(ALL_SCENES, scenePattern)) {
+  for (const [sceneName, scene] of filterByName({ ...ALL_SCENES, crash: CRASH_SCENE }, scenePattern)) {
     const path = `${OUTPUT_DIRECTORY}/${variantName}/${sceneName}.png`;
     try {
       const page = await openScene(browser, scene, VARIANTS[variantName]);

@@ -1,5 +1,5 @@
 import type { Page } from 'playwright-core';
-import { chooseTraits, openTab, pressButton, searchFor, selectSpecies } from './pageActions';
+import { chooseTraits, openTab, pressButton, enterSearchQuery, selectSpecies } from './pageActions';
 import { chainSteps, createPressStep, createScrollStep, createTabStep, type Scene, type Scenes } from './scene';
 
 const CAPE_TOWN = { location: '-33.92,18.42' };
@@ -36,11 +36,11 @@ async function compareLookAlikes(page: Page): Promise<void> {
 
 export const GUIDE_SCENES: Scenes = {
   species: {},
-  'species-search': { show: page => searchFor(page, 'spoegkobra') },
-  'species-only-harmless': { show: page => searchFor(page, 'green snake') },
-  'species-long-name': { show: page => searchFor(page, 'mozambique spitting') },
-  'species-near-spelling': { show: page => searchFor(page, 'boomslnag') },
-  'species-no-results': { show: page => searchFor(page, 'xqzwv') },
+  'species-search': { show: page => enterSearchQuery(page, 'spoegkobra') },
+  'species-only-harmless': { show: page => enterSearchQuery(page, 'green snake') },
+  'species-long-name': { show: page => enterSearchQuery(page, 'mozambique spitting') },
+  'species-near-spelling': { show: page => enterSearchQuery(page, 'boomslnag') },
+  'species-no-results': { show: page => enterSearchQuery(page, 'xqzwv') },
   'species-family-sheet': { show: createPressStep(/^Family/) },
   'species-near-me': { query: CAPE_TOWN, show: page => chooseTraits(page, 'Near me') },
   'species-location-denied': { query: { location: 'denied' }, show: page => chooseTraits(page, 'Near me') },

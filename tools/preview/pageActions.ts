@@ -14,13 +14,13 @@ export function openTab(page: Page, label: string): Promise<void> {
   return findControl(page, 'tab', label).click();
 }
 
-export function searchFor(page: Page, query: string): Promise<void> {
+export function enterSearchQuery(page: Page, query: string): Promise<void> {
   return findControl(page, 'textbox', 'Search species').fill(query);
 }
 
 /** Searches the list on screen, which may be the Species tab or a picker, and presses the species' row. */
 export async function selectSpecies(page: Page, commonName: string): Promise<void> {
-  await searchFor(page, commonName);
+  await enterSearchQuery(page, commonName);
   await pressButton(page, new RegExp(`^${commonName},`));
 }
 

@@ -26,7 +26,7 @@ export function NearMissSection({ nearMisses }: { nearMisses: Candidate[] }): Re
 
   return (
     <View testID="near-misses" style={styles.section}>
-      <Section title="Dangerous near matches" hint="If one of your answers is wrong, it could be one of these.">
+      <Section title="Dangerous near matches" hint="With one wrong answer, it could be any of these.">
         <Deferred>
           <View>
             {nearMisses.slice(0, rowCount).map(nearMiss => (

@@ -34,7 +34,7 @@ export function Carousel({ species }: { species: Species }): ReactElement {
         aria-label={`Image ${pageIndex + 1} of ${photos.length}. ${photos[pageIndex].description}`}
         accessibilityHint="Opens the image full screen"
         onPress={() => navigation.navigate('ImageViewer', { speciesId: species.id, initialIndex: pageIndex })}
-        style={{ height }}
+        style={[styles.page, { height }]}
       >
         <PhotoImage photo={photos[pageIndex]} isDecorative />
       </Touchable>
@@ -69,6 +69,8 @@ export function Carousel({ species }: { species: Species }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   carousel: { backgroundColor: colors.imageBackdrop },
+  // Keeps the snake clear of the edges and of the buttons that float above it.
+  page: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.lg },
   // Two lines are reserved, so that the page does not jump as captions change.
   captionRow: {
     ...CONTENT_COLUMN,

@@ -36,7 +36,7 @@ function normalizeCell(cell: string): string {
 export function inferDateOrder(cells: string[]): DateOrder | null {
   const orders = new Set<DateOrder>();
   for (const cell of cells) {
-    const match = YEAR_LAST_PATTERN.exec(cell.trim());
+    const match = YEAR_LAST_PATTERN.exec(normalizeCell(cell));
     if (match && Number(match[1]) > 12 !== Number(match[2]) > 12) {
       orders.add(Number(match[1]) > 12 ? 'dayFirst' : 'monthFirst');
     }
