@@ -2,10 +2,12 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
+import { getNameIndex } from '../species/nameIndex';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { FONTS, getMaxFontScale, TYPOGRAPHY } from '../theme/typography';
+import { useGuide } from './GuideProvider';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -18,6 +20,7 @@ interface SearchFieldProps {
 
 export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactElement {
   const styles = useStyles();
+  const { catalog } = useGuide();
   const { colors, isLargeText } = useTheme();
   return (
     <View style={styles.field}>
@@ -28,6 +31,8 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         placeholderTextColor={colors.textSecondary}
         value={query}
         onChangeText={onChangeQuery}
+        // Builds the index while the keyboard opens, and not on the first keystroke.
+        onFocus={() => getNameIndex(catalog.species)}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { LocalityRequestNotice } from '../../components/LocalityRequestNotice';
 import { OptionList, type Option } from '../../components/OptionList';
@@ -96,9 +96,10 @@ export function FilterBar({
   }
 
   return (
-    <View>
+    <>
       <ScrollView
         horizontal
+        style={styles.chipBar}
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.chips}
@@ -115,14 +116,17 @@ export function FilterBar({
         <OptionChip name="Danger" options={DANGER_OPTIONS} value={dangerLevel} onChange={onChangeDangerLevel} />
         <OptionChip name="Family" options={FAMILY_OPTIONS} value={family} onChange={onChangeFamily} />
       </ScrollView>
-      <View style={styles.notice}>
+      <ScrollView style={styles.noticeBox} contentContainerStyle={styles.notice}>
         <LocalityRequestNotice request={request} onChooseManually={chooseManually} />
-      </View>
-    </View>
+      </ScrollView>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
+  chipBar: { flexGrow: 0, flexShrink: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  // Scrolls when large text or a short window leaves it too little room.
+  noticeBox: { flexGrow: 0 },
   notice: { paddingHorizontal: SPACING.lg },
 });
