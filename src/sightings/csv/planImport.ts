@@ -13,6 +13,8 @@ export interface ImportConflict {
   rowNumber: number;
   fileSighting: Sighting;
   storedSighting: Sighting;
+  /** How much of the time the row gives. */
+  precision: TimePrecision;
 }
 
 export interface ImportPlan {
@@ -37,7 +39,7 @@ const TIME_KEY_GETTERS: Record<TimePrecision, (observedAt: string) => string | n
 };
 const PRECISIONS_DESCENDING: TimePrecision[] = ['instant', 'wallClock', 'date'];
 /** About a meter, so that a spreadsheet's rounding of a coordinate is rarely a difference. */
-const COORDINATE_DECIMAL_COUNT = 5;
+export const COORDINATE_DECIMAL_COUNT = 5;
 
 /** Two sightings have equal keys when their exported fields, other than the ID, agree at `precision`. */
 function createContentKeyGetter(speciesList: readonly Species[]): GetContentKey {
@@ -116,7 +118,7 @@ export function* planImport(
     firstRowsById.set(sighting.id, firstRow ?? row);
     if (storedSighting) {
       if (!hasSameContent(row, storedSighting)) {
-        conflicts.push({ rowNumber, fileSighting: sighting, storedSighting });
+        conflicts.push({ rowNumber, fileSighting: sighting, storedSighting, precision: row.precision });
       }
     } else if (!firstRow) {
       newRows.push(row);
