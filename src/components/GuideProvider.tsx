@@ -34,7 +34,7 @@ function createGuide({ name: editionName, catalog, images }: Edition): Guide {
     },
     isLocked: species => isSpeciesLocked(species, editionName),
     getPhotos: species =>
-      catalog.photos.filter(photo => photo.speciesId === species.id).sort((a, b) => a.order - b.order),
+      catalog.photos.filter(photo => photo.speciesId === species.id).sort((left, right) => left.order - right.order),
     getImageSource: asset => images[asset],
   };
 }

@@ -50,7 +50,7 @@ export function OptionList<Value>({ label, options, selectedValue, onSelect }: O
 }
 
 const useStyles = createThemedStyles(colors => ({
-  list: { ...getCardSurface(colors) },
+  list: getCardSurface(colors),
   option: {
     flexDirection: 'row',
     alignItems: 'center',

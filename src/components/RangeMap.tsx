@@ -8,12 +8,16 @@ import { useGuide } from './GuideProvider';
 import { MapMarker } from './MapMarker';
 import { RegionMap } from './RegionMap';
 
+export function describeRangeMap(species: Species): string {
+  return `Map of the approximate range of the ${species.commonName}`;
+}
+
 /** A species' range over the base map, with the user's position once there is a fix. */
 export function RangeMap({ species }: { species: Species }): ReactElement {
   const { getImageSource } = useGuide();
   const fix = useAppSelector(selectLastFix);
   return (
-    <View accessible role="img" aria-label={`Map of the approximate range of the ${species.commonName}`}>
+    <View accessible role="img" aria-label={describeRangeMap(species)}>
       <RegionMap>
         <Image
           accessibilityIgnoresInvertColors

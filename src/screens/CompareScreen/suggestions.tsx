@@ -61,16 +61,16 @@ export function CommonConfusions(): ReactElement {
   return (
     <Section title="Often confused" hint="Or start with one of these pairs.">
       <Deferred>
-        {COMMON_CONFUSIONS.map(speciesIds => speciesIds.map(getSpecies)).map(([a, b]) => (
+        {COMMON_CONFUSIONS.map(speciesIds => speciesIds.map(getSpecies)).map(pair => (
           <Touchable
-            key={`${a.id} ${b.id}`}
+            key={pair.map(species => species.id).join()}
             role="button"
-            aria-label={[a, b].flatMap(species => [species.commonName, DANGER_LABELS[species.dangerLevel]]).join(', ')}
+            aria-label={pair.flatMap(species => [species.commonName, DANGER_LABELS[species.dangerLevel]]).join(', ')}
             accessibilityHint="Compares these two species"
-            onPress={() => dispatch(setSlots({ A: a.id, B: b.id }))}
+            onPress={() => dispatch(setSlots({ A: pair[0].id, B: pair[1].id }))}
             style={[styles.pair, !isLargeText && styles.sideBySide]}
           >
-            {[a, b].map(species => (
+            {pair.map(species => (
               <View key={species.id} style={[styles.side, !isLargeText && styles.column]}>
                 <Thumbnail asset={species.thumbnail} width={ROW_THUMBNAIL_WIDTH} />
                 <AppText variant="smallStrong">{species.commonName}</AppText>

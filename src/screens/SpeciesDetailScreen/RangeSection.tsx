@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { RangeMap } from '../../components/RangeMap';
+import { describeRangeMap, RangeMap } from '../../components/RangeMap';
 import { RangeNote } from '../../components/RangeNote';
 import { Section } from '../../components/Section';
 import { Touchable } from '../../components/Touchable';
@@ -13,7 +13,7 @@ export function RangeSection({ species }: { species: Species }): ReactElement {
     <Section title="Where it lives">
       <Touchable
         role="button"
-        aria-label={`Map of the approximate range of the ${species.commonName}`}
+        aria-label={describeRangeMap(species)}
         accessibilityHint="Opens the map full screen"
         onPress={() => navigation.navigate('MapViewer', { speciesId: species.id })}
       >

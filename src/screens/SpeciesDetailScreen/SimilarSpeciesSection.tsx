@@ -1,8 +1,8 @@
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { getCardSurface } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { Button } from '../../components/Button';
 import { useGuide } from '../../components/GuideProvider';
 import { Section } from '../../components/Section';
@@ -10,13 +10,11 @@ import { SpeciesRow } from '../../components/SpeciesRow';
 import { useOpenCompare } from '../../components/useOpenCompare';
 import { useOpenSpecies } from '../../components/useOpenSpecies';
 import type { Species } from '../../species/schema';
-import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 
 const COLLAPSED_COUNT = 5;
 
 export function SimilarSpeciesSection({ species }: { species: Species }): ReactElement {
-  const styles = useStyles();
   const { getSpecies, isLocked } = useGuide();
   const openSpecies = useOpenSpecies();
   const openCompare = useOpenCompare();
@@ -27,7 +25,7 @@ export function SimilarSpeciesSection({ species }: { species: Species }): ReactE
   return (
     <Section title="Similar species">
       {shownLookAlikes.map(lookAlike => (
-        <View key={lookAlike.id} style={styles.card}>
+        <Card key={lookAlike.id} style={styles.card}>
           <SpeciesRow species={lookAlike} onPress={openSpecies} />
           <AppText variant="small">{species.tellApartNotes[lookAlike.id]}</AppText>
           {!isLocked(lookAlike) && (
@@ -41,7 +39,7 @@ export function SimilarSpeciesSection({ species }: { species: Species }): ReactE
               style={styles.compare}
             />
           )}
-        </View>
+        </Card>
       ))}
       {shownLookAlikes.length < lookAlikes.length && (
         <Button
@@ -54,12 +52,7 @@ export function SimilarSpeciesSection({ species }: { species: Species }): ReactE
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: SPACING.xs,
-    padding: SPACING.md,
-    paddingTop: 6,
-    ...getCardSurface(colors),
-  },
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, padding: SPACING.md, paddingTop: 6 },
   compare: { alignSelf: 'flex-start', marginTop: SPACING.xs },
-}));
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { getCardSurface } from '../../components/Card';
+import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { ENCOUNTER_LABELS, formatActivityTimes } from '../../species/labels';
 import type { Species } from '../../species/schema';
@@ -24,7 +24,7 @@ export function SizeSection({ species }: { species: Species }): ReactElement {
   const styles = useStyles();
   return (
     <Section title="Size and habits">
-      <View style={styles.card}>
+      <Card style={styles.card}>
         <View style={styles.facts}>
           <Fact label="Average" value={`${species.lengthAvgCm} cm`} />
           <Fact label="Maximum" value={`${species.lengthMaxCm} cm`} />
@@ -34,7 +34,7 @@ export function SizeSection({ species }: { species: Species }): ReactElement {
           <Fact label="Active" value={formatActivityTimes(species.activityTimes)} />
           <Fact label="Seen" value={ENCOUNTER_LABELS[species.encounterFrequency]} />
         </View>
-      </View>
+      </Card>
     </Section>
   );
 }
@@ -44,11 +44,7 @@ const factStyles = StyleSheet.create({
 });
 
 const useStyles = createThemedStyles(colors => ({
-  card: {
-    gap: SPACING.md,
-    padding: SPACING.lg,
-    ...getCardSurface(colors),
-  },
+  card: { gap: SPACING.md },
   facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   divided: { paddingTop: SPACING.md, borderTopWidth: 1, borderTopColor: colors.divider },
 }));
