@@ -5,7 +5,6 @@ const TRANSFORMED_PACKAGES = [
   '@dr\\.pogodin',
   '@shopify/flash-list',
   '@reduxjs',
-  'lucide-react-native',
   'react-redux',
   'standard-navigation',
   'immer',

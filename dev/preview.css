@@ -14,6 +14,10 @@
   font-family: Inter-SemiBold;
   src: url('../assets/fonts/Inter-SemiBold.ttf');
 }
+@font-face {
+  font-family: Lucide;
+  src: url('@react-native-vector-icons/lucide/fonts/Lucide.ttf');
+}
 
 html,
 body,

@@ -1,4 +1,3 @@
-import Cross from 'lucide-react-native/icons/cross';
 import type { ReactElement } from 'react';
 import { useStackNavigation } from '../navigation/routes';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -21,7 +20,7 @@ export function BittenButton(): ReactElement {
       onPress={() => navigation.navigate('FirstAid')}
       style={styles.button}
     >
-      {!isLargeText && <Icon glyph={Cross} color="onEmergency" size={16} />}
+      {!isLargeText && <Icon name="cross" color="onEmergency" size={16} />}
       <AppText variant="smallStrong" color="onEmergency" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
         Bitten?
       </AppText>

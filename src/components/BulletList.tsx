@@ -1,15 +1,14 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { SPACING } from '../theme/metrics';
 import { TYPOGRAPHY, type TextVariant } from '../theme/typography';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 interface BulletListProps {
   items: readonly string[];
-  icon: LucideIcon;
+  icon: IconName;
   iconColor?: ColorRole;
   variant?: TextVariant;
 }
@@ -21,7 +20,7 @@ export function BulletList({ items, icon, iconColor = 'primary', variant = 'body
       {items.map(item => (
         <View key={item} style={styles.item}>
           <View style={[styles.bullet, { height: lineHeight }]}>
-            <Icon glyph={icon} color={iconColor} size={fontSize + 2} />
+            <Icon name={icon} color={iconColor} size={fontSize + 2} />
           </View>
           <AppText variant={variant} style={styles.text}>
             {item}

@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorRole } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 const VARIANTS = {
@@ -22,7 +21,7 @@ interface ButtonProps {
   onPress(): void;
   variant?: keyof typeof VARIANTS;
   size?: 'regular' | 'small';
-  icon?: LucideIcon;
+  icon?: IconName;
   /** Replaces `label` for a screen reader, where `label` alone is ambiguous. */
   accessibilityLabel?: string;
   isDisabled?: boolean;
@@ -54,7 +53,7 @@ export function Button({
       style={[styles.button, styles[size], background && { backgroundColor: colors[background] }, style]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon glyph={icon} color={foreground} size={18} />}
+      {!isBusy && icon && <Icon name={icon} color={foreground} size={18} />}
       <AppText variant={size === 'small' ? 'smallStrong' : 'bodyStrong'} color={foreground} style={styles.label}>
         {label}
       </AppText>

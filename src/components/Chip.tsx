@@ -1,11 +1,10 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
@@ -14,8 +13,8 @@ interface ChipProps {
   onPress(): void;
   isSelected?: boolean;
   isBusy?: boolean;
-  icon?: LucideIcon;
-  trailingIcon?: LucideIcon;
+  icon?: IconName;
+  trailingIcon?: IconName;
   accessibilityLabel?: string;
 }
 
@@ -42,11 +41,11 @@ export function Chip({
       style={[styles.chip, isSelected && styles.selected]}
     >
       {isBusy && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isBusy && icon && <Icon glyph={icon} color={foreground} size={16} />}
+      {!isBusy && icon && <Icon name={icon} color={foreground} size={16} />}
       <AppText variant="smallStrong" color={foreground} style={styles.label}>
         {label}
       </AppText>
-      {trailingIcon && <Icon glyph={trailingIcon} color={foreground} size={16} />}
+      {trailingIcon && <Icon name={trailingIcon} color={foreground} size={16} />}
     </Touchable>
   );
 }

@@ -1,7 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Leaf from 'lucide-react-native/icons/leaf';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DANGER_LABELS } from '../species/labels';
@@ -10,12 +6,12 @@ import { DANGER_TONES } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
-export const DANGER_ICONS: Record<DangerLevel, LucideIcon> = {
-  dangerous: TriangleAlert,
-  mildly_venomous: CircleAlert,
-  harmless: Leaf,
+export const DANGER_ICONS: Record<DangerLevel, IconName> = {
+  dangerous: 'triangle-alert',
+  mildly_venomous: 'circle-alert',
+  harmless: 'leaf',
 };
 
 export function DangerBadge({ level }: { level: DangerLevel }): ReactElement {
@@ -23,7 +19,7 @@ export function DangerBadge({ level }: { level: DangerLevel }): ReactElement {
   const { foreground, background } = DANGER_TONES[level];
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
-      <Icon glyph={DANGER_ICONS[level]} color={foreground} size={13} />
+      <Icon name={DANGER_ICONS[level]} color={foreground} size={13} />
       <AppText variant="label" color={foreground} style={styles.label}>
         {DANGER_LABELS[level]}
       </AppText>

@@ -1,4 +1,3 @@
-import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { getChoiceLabel } from '../species/labels';
@@ -16,7 +15,7 @@ export function DropLastChoiceButton({ style }: { style?: StyleProp<ViewStyle> }
     <Button
       variant="tonal"
       size="small"
-      icon={Undo2}
+      icon="undo-2"
       label="Drop last choice"
       accessibilityLabel={`Drop last choice: ${getChoiceLabel(lastChoice)}`}
       onPress={() => dispatch(dropLastChoice())}

@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 
 interface EmptyStateProps extends PropsWithChildren {
-  icon: LucideIcon;
+  icon: IconName;
   title: string;
   message?: string;
 }
@@ -18,7 +17,7 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps):
   return (
     <View style={styles.container}>
       <View style={styles.disc}>
-        <Icon glyph={icon} color="primary" size={32} />
+        <Icon name={icon} color="primary" size={32} />
       </View>
       <AppText role="heading" variant="heading" style={styles.text}>
         {title}

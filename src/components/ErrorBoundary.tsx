@@ -1,6 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import Cross from 'lucide-react-native/icons/cross';
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { Component, useState, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
@@ -16,9 +13,9 @@ function CrashScreen({ onRestart }: { onRestart(): void }): ReactElement {
   return (
     <Screen>
       <ScrollView contentContainerStyle={styles.content}>
-        <EmptyState icon={CircleAlert} title="Something went wrong" message="Your saved sightings are not affected.">
-          <Button icon={RotateCcw} label="Restart Nyoka" onPress={onRestart} />
-          <Button variant="destructive" icon={Cross} label="Bitten?" onPress={() => setIsFirstAidOpen(true)} />
+        <EmptyState icon="circle-alert" title="Something went wrong" message="Your saved sightings are not affected.">
+          <Button icon="rotate-ccw" label="Restart Nyoka" onPress={onRestart} />
+          <Button variant="destructive" icon="cross" label="Bitten?" onPress={() => setIsFirstAidOpen(true)} />
         </EmptyState>
       </ScrollView>
     </Screen>

@@ -1,18 +1,19 @@
-import type { LucideIcon } from 'lucide-react-native';
+import { Lucide, type LucideIconName } from '@react-native-vector-icons/lucide/static';
 import type { ReactElement } from 'react';
 import type { ColorRole } from '../theme/colors';
 import { useTheme } from '../theme/ThemeProvider';
 
+export type IconName = LucideIconName;
+
 interface IconProps {
-  glyph: LucideIcon;
+  name: IconName;
   color?: ColorRole;
   size?: number;
 }
 
-/** A decorative icon. The control or text beside it carries the label. */
-export function Icon({ glyph: Glyph, color = 'text', size = 20 }: IconProps): ReactElement {
+/** A decorative icon, which is one glyph of a font. The control or text beside it carries the label. */
+export function Icon({ name, color = 'text', size = 20 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Glyph aria-hidden color={colors[color]} size={size} style={FIXED_SIZE} />;
+  const box = { width: size, height: size, lineHeight: size };
+  return <Lucide aria-hidden name={name} color={colors[color]} size={size} style={box} />;
 }
-
-const FIXED_SIZE = { flexShrink: 0 };

@@ -1,13 +1,12 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
-  icon: LucideIcon;
+  icon: IconName;
   label: string;
   onPress(): void;
   /** Draws a disc behind the icon, for a button that lies over an image. */
@@ -26,7 +25,7 @@ export function IconButton({ icon, label, onPress, isRaised, isDisabled, style }
       onPress={onPress}
       style={[styles.button, isRaised && styles.raised, style]}
     >
-      <Icon glyph={icon} size={22} />
+      <Icon name={icon} size={22} />
     </Touchable>
   );
 }

@@ -1,29 +1,24 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Info from 'lucide-react-native/icons/info';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { DANGER_TONES, type Tone } from '../theme/colors';
 import { RADIUS, SPACING } from '../theme/metrics';
 import { useTheme } from '../theme/ThemeProvider';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
-  info: { foreground: 'text', background: 'surfaceMuted', icon: Info },
-  success: { foreground: 'primary', background: 'primaryContainer', icon: CircleCheck },
-  warning: { ...DANGER_TONES.mildly_venomous, icon: CircleAlert },
-  danger: { ...DANGER_TONES.dangerous, icon: TriangleAlert },
-} as const satisfies Record<string, Tone & { icon: LucideIcon }>;
+  info: { foreground: 'text', background: 'surfaceMuted', icon: 'info' },
+  success: { foreground: 'primary', background: 'primaryContainer', icon: 'circle-check' },
+  warning: { ...DANGER_TONES.mildly_venomous, icon: 'circle-alert' },
+  danger: { ...DANGER_TONES.dangerous, icon: 'triangle-alert' },
+} as const satisfies Record<string, Tone & { icon: IconName }>;
 
 interface NoticeProps {
   tone: keyof typeof TONES;
   title?: string;
   message?: string;
-  icon?: LucideIcon;
+  icon?: IconName;
   /** For a notice that answers an action: a screen reader speaks it when it appears. */
   isAlert?: boolean;
   /** Small buttons, in the `surface` or `text` variant. */
@@ -37,7 +32,7 @@ export function Notice({ tone, title, message, icon, isAlert = false, actions, s
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : null);
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, style]}>
-      <Icon glyph={icon ?? toneIcon} color={foreground} />
+      <Icon name={icon ?? toneIcon} color={foreground} />
       <View style={styles.content}>
         {title !== undefined && (
           <AppText variant="smallStrong" color={foreground}>

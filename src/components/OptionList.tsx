@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
@@ -42,7 +41,7 @@ export function OptionList<Value>({ label, options, selectedValue, onSelect }: O
               </AppText>
             )}
           </View>
-          {option.value === selectedValue && <Icon glyph={Check} color="primary" />}
+          {option.value === selectedValue && <Icon name="check" color="primary" />}
         </Touchable>
       ))}
     </View>

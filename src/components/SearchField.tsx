@@ -1,5 +1,3 @@
-import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { TextInput, View } from 'react-native';
 import { getNameIndex } from '../species/nameIndex';
@@ -24,7 +22,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
   const { colors, isLargeText } = useTheme();
   return (
     <View style={styles.field}>
-      <Icon glyph={Search} color="textSecondary" size={18} />
+      <Icon name="search" color="textSecondary" size={18} />
       <TextInput
         aria-label="Search species"
         placeholder={isLargeText ? 'Search' : 'English, local or Latin name'}
@@ -40,7 +38,7 @@ export function SearchField({ query, onChangeQuery }: SearchFieldProps): ReactEl
         maxFontSizeMultiplier={getMaxFontScale(TYPOGRAPHY.body.fontSize)}
         style={styles.input}
       />
-      {query !== '' && <IconButton icon={X} label="Clear search" onPress={() => onChangeQuery('')} />}
+      {query !== '' && <IconButton icon="x" label="Clear search" onPress={() => onChangeQuery('')} />}
     </View>
   );
 }

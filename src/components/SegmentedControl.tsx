@@ -1,16 +1,15 @@
-import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { RADIUS } from '../theme/metrics';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
 export interface Segment<Value> {
   value: Value;
   label: string;
-  icon?: LucideIcon;
+  icon?: IconName;
 }
 
 interface SegmentedControlProps<Value> {
@@ -42,7 +41,7 @@ export function SegmentedControl<Value>({
             onPress={() => onSelect(segment.value)}
             style={[styles.segment, isSelected && styles.selected]}
           >
-            {segment.icon && <Icon glyph={segment.icon} color={color} size={16} />}
+            {segment.icon && <Icon name={segment.icon} color={color} size={16} />}
             <AppText variant="smallStrong" color={color}>
               {segment.label}
             </AppText>

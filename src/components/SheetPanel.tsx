@@ -1,4 +1,3 @@
-import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -26,7 +25,7 @@ export function SheetPanel({ title, onClose, children }: SheetPanelProps): React
           <AppText role="heading" variant="title" style={styles.title}>
             {title}
           </AppText>
-          <IconButton icon={X} label="Close" onPress={onClose} />
+          <IconButton icon="x" label="Close" onPress={onClose} />
         </View>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, bottomPadding]}>
           {children}

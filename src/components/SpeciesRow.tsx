@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { DANGER_LABELS } from '../species/labels';
@@ -43,7 +42,7 @@ export function SpeciesRow({ species, note, onPress }: SpeciesRowProps): ReactEl
         </AppText>
         <View style={styles.badges}>
           <DangerBadge level={species.dangerLevel} />
-          {isLocked && <Icon glyph={Lock} color="textSecondary" size={16} />}
+          {isLocked && <Icon name="lock" color="textSecondary" size={16} />}
         </View>
         {note !== undefined && (
           <AppText variant="caption" color="textSecondary" style={styles.note}>

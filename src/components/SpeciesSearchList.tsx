@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Species } from '../species/schema';
@@ -52,7 +51,7 @@ export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSea
         )}
         ListHeaderComponent={<NearSpellingNotice matches={matches} />}
         ListEmptyComponent={
-          <EmptyState icon={SearchX} title="No species found" message={EMPTY_MESSAGES[editionName]} />
+          <EmptyState icon="search-x" title="No species found" message={EMPTY_MESSAGES[editionName]} />
         }
         contentContainerStyle={bottomPadding}
       />

@@ -1,4 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,7 +15,7 @@ export function StackHeader({ title, onBack, children }: StackHeaderProps): Reac
   const insets = useSafeAreaInsets();
   return (
     <View style={[styles.header, { paddingTop: insets.top + SPACING.sm }]}>
-      <IconButton icon={ChevronLeft} label="Back" onPress={onBack} />
+      <IconButton icon="chevron-left" label="Back" onPress={onBack} />
       <AppText role="heading" variant="title" style={styles.title}>
         {title}
       </AppText>

@@ -1,4 +1,3 @@
-import Settings from 'lucide-react-native/icons/settings';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,7 +19,7 @@ export function TabHeader({ title }: { title: string }): ReactElement {
       </AppText>
       <View style={styles.actions}>
         <BittenButton />
-        <IconButton icon={Settings} label="About and settings" onPress={() => navigation.navigate('About')} />
+        <IconButton icon="settings" label="About and settings" onPress={() => navigation.navigate('About')} />
       </View>
     </View>
   );

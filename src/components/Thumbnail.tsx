@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Image, View, type DimensionValue } from 'react-native';
+import { Image, type DimensionValue } from 'react-native';
 import type { AssetPath } from '../species/schema';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { IMAGE_ASPECT_RATIO, RADIUS } from '../theme/metrics';
+import { IMAGE_BOX, RADIUS } from '../theme/metrics';
 import { useGuide } from './GuideProvider';
 
 interface ThumbnailProps {
@@ -16,26 +16,17 @@ export function Thumbnail({ asset, width, isDimmed = false }: ThumbnailProps): R
   const styles = useStyles();
   const { getImageSource } = useGuide();
   return (
-    <View aria-hidden style={[styles.frame, { width }, isDimmed && styles.dimmed]}>
-      <Image
-        accessibilityIgnoresInvertColors
-        source={getImageSource(asset)}
-        resizeMode="contain"
-        fadeDuration={0}
-        style={styles.image}
-      />
-    </View>
+    <Image
+      accessibilityIgnoresInvertColors
+      source={getImageSource(asset)}
+      resizeMode="contain"
+      fadeDuration={0}
+      style={[styles.image, { width }, isDimmed && styles.dimmed]}
+    />
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  frame: {
-    aspectRatio: IMAGE_ASPECT_RATIO,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.medium,
-    backgroundColor: colors.imageBackdrop,
-  },
-  image: { width: '92%', height: '92%' },
+  image: { ...IMAGE_BOX, borderRadius: RADIUS.medium, backgroundColor: colors.imageBackdrop },
   dimmed: { opacity: 0.4 },
 }));

@@ -1,24 +1,19 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { LucideIcon } from 'lucide-react-native';
-import BookOpen from 'lucide-react-native/icons/book-open';
-import Columns2 from 'lucide-react-native/icons/columns-2';
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { AppText } from '../components/AppText';
-import { Icon } from '../components/Icon';
+import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './routes';
 
-const TABS: Record<keyof TabParamList, { label: string; icon: LucideIcon }> = {
-  Species: { label: 'Species', icon: BookOpen },
-  Identify: { label: 'Identify', icon: ScanSearch },
-  Compare: { label: 'Compare', icon: Columns2 },
-  MyList: { label: 'My List', icon: NotebookPen },
+const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
+  Species: { label: 'Species', icon: 'book-open' },
+  Identify: { label: 'Identify', icon: 'scan-search' },
+  Compare: { label: 'Compare', icon: 'columns-2' },
+  MyList: { label: 'My List', icon: 'notebook-pen' },
 };
 
 /** iOS has no trait for a tab, so VoiceOver would announce no role. */
@@ -52,7 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               style={styles.tab}
             >
               <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <Icon glyph={icon} color={color} size={22} />
+                <Icon name={icon} color={color} size={22} />
               </View>
               <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
                 {label}

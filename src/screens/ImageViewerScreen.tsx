@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useRef, useState, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -61,7 +59,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
           </AppText>
         </ScrollView>
         <IconButton
-          icon={ChevronLeft}
+          icon="chevron-left"
           label="Previous image"
           isDisabled={index === 0}
           onPress={() => pagerRef.current?.scrollToPage(index - 1)}
@@ -71,7 +69,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
           {!isLargeText && ' · Pinch to zoom'}
         </AppText>
         <IconButton
-          icon={ChevronRight}
+          icon="chevron-right"
           label="Next image"
           isDisabled={index === photos.length - 1}
           onPress={() => pagerRef.current?.scrollToPage(index + 1)}

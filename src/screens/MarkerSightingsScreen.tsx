@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, type ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
@@ -30,7 +29,7 @@ export function MarkerSightingsScreen({ navigation, route }: StackScreenProps<'M
         items={items}
         paddingBottom={paddingBottom}
         emptyState={
-          <EmptyState icon={MapPin} title="No sightings left here">
+          <EmptyState icon="map-pin" title="No sightings left here">
             <Button variant="tonal" label="Back to the map" onPress={navigation.goBack} />
           </EmptyState>
         }

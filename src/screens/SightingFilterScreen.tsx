@@ -1,7 +1,5 @@
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
-import Check from 'lucide-react-native/icons/check';
-import List from 'lucide-react-native/icons/list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -66,13 +64,13 @@ export function SightingFilterScreen({ navigation, route }: StackScreenProps<'Si
           species={species}
           title={title}
           thumbnailWidth={COMPACT_THUMBNAIL_WIDTH}
-          placeholderIcon={speciesId === null ? List : undefined}
+          placeholderIcon={speciesId === null ? 'list' : undefined}
         >
           <AppText variant="small" color="textSecondary">
             {detail}
           </AppText>
         </SpeciesSummary>
-        {isSelected && <Icon glyph={Check} color="primary" />}
+        {isSelected && <Icon name="check" color="primary" />}
       </Touchable>
     );
   }

@@ -5,6 +5,8 @@ export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
 /** Width divided by height, for every illustration and thumbnail. */
 export const IMAGE_ASPECT_RATIO = 4 / 3;
+/** Sizes an image by its width. Without `height`, a bundled image would keep the height of its file. */
+export const IMAGE_BOX = { width: '100%', height: 'auto', aspectRatio: IMAGE_ASPECT_RATIO } as const;
 
 /** A centred column with the standard side margins. */
 export const CONTENT_COLUMN = {

@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { AssetPath } from '../../src/species/schema';
+import type { AssetPath, Habitat } from '../../src/species/schema';
 
 export const BASE_MAP_ASSET: AssetPath = 'maps/base.webp';
 
@@ -9,6 +9,10 @@ function formatAssetName(text: string): string {
 
 export function getMapAsset(speciesId: string): AssetPath {
   return `maps/${formatAssetName(speciesId)}.webp`;
+}
+
+export function getHabitatAsset(habitat: Habitat): AssetPath {
+  return `habitats/${habitat}.webp`;
 }
 
 export function getPhotographAsset(speciesId: string, fileName: string): AssetPath {

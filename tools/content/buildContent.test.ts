@@ -1,6 +1,7 @@
 import { cpSync, existsSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import sharp from 'sharp';
+import { HABITATS } from '../../src/species/schema';
 import { createContentFixture } from '../../test/fakes/contentFixture';
 import { createCameraJpeg } from '../../test/fakes/photoServer';
 import { buildContent, checkContent } from './buildContent';
@@ -108,6 +109,7 @@ describe('the image modules', () => {
 
   test('the reduced edition imports only the thumbnail of a locked species', () => {
     expect(listImportedAssets('reducedEditionImages.ts')).toEqual([
+      ...HABITATS.map(habitat => `habitats/${habitat}.webp`).sort(),
       'images/puff_adder_body.webp',
       'images/puff_adder_head.webp',
       'images/puff_adder_scales.webp',

@@ -1,15 +1,16 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { MAP_ASPECT_RATIO, projectToMap } from '../../src/species/mapProjection';
-import type { AssetPath } from '../../src/species/schema';
+import { HABITATS, type AssetPath } from '../../src/species/schema';
 import { getSurface } from '../maps/rangeCoverage';
 import { renderBaseMap } from '../maps/renderBaseMap';
 import { renderRangeLayer } from '../maps/renderRangeLayer';
 import { loadSourceData } from '../maps/sourceData';
-import { BASE_MAP_ASSET, getMapAsset } from './assetPaths';
+import { BASE_MAP_ASSET, getHabitatAsset, getMapAsset } from './assetPaths';
 import { computeHash } from './computeHash';
 import type { Content } from './content';
 import { listDirectory } from './files';
+import { drawHabitatSvg, renderHabitatPicture } from './habitatPictures';
 import { PHOTOGRAPH_SETTINGS, renderPhotograph } from './renderPhotograph';
 
 const MAP_RENDERER_DIRECTORY = path.join(__dirname, '../maps');
@@ -36,6 +37,11 @@ export function listImageJobs(content: Content, sourceDirectory: string): ImageJ
     inputHash: computeHash(mapRendererHash, JSON.stringify(range)),
     render: () => renderRangeLayer(range, getSurface(speciesId)),
   }));
+  const habitatJobs = HABITATS.map(habitat => ({
+    asset: getHabitatAsset(habitat),
+    inputHash: computeHash(drawHabitatSvg(habitat)),
+    render: () => renderHabitatPicture(habitat),
+  }));
   const photographJobs = content.photographs.map(({ asset, file }) => ({
     asset,
     inputHash: computeHash(JSON.stringify(PHOTOGRAPH_SETTINGS), readFileSync(path.join(sourceDirectory, file))),
@@ -44,6 +50,7 @@ export function listImageJobs(content: Content, sourceDirectory: string): ImageJ
   return [
     { asset: BASE_MAP_ASSET, inputHash: mapRendererHash, render: renderBaseMap },
     ...rangeJobs,
+    ...habitatJobs,
     ...photographJobs,
   ];
 }

@@ -8,7 +8,7 @@ import { listDirectory } from './files';
 import { generateTextFiles } from './generateTextFiles';
 import { listImageJobs, type ImageJob } from './imageJobs';
 
-const IMAGE_DIRECTORIES = ['images', 'thumbnails', 'traits', 'maps', 'photos'];
+const IMAGE_DIRECTORIES = ['images', 'thumbnails', 'traits', 'habitats', 'maps', 'photos'];
 const CONTENT_VERSION_LENGTH = 8;
 
 export interface OutputPlan {

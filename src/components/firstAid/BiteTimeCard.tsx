@@ -1,4 +1,3 @@
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatClockTime, formatElapsedTime } from '../../firstAid/formatters';
@@ -39,7 +38,7 @@ export function BiteTimeCard(): ReactElement {
       {biteTimeMs === null ? (
         <Button
           variant="tonal"
-          icon={Clock}
+          icon="clock"
           label="Record the time now"
           onPress={() => dispatch(saveBiteTime(Date.now()))}
         />

@@ -1,5 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import Phone from 'lucide-react-native/icons/phone';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EMERGENCY_NUMBERS, getCallUrl } from '../../firstAid/emergencyNumbers';
@@ -56,7 +54,7 @@ export function CallSection(): ReactElement {
           role="button"
           label={countryName}
           accessibilityLabel={`Country: ${countryName}`}
-          trailingIcon={ChevronDown}
+          trailingIcon="chevron-down"
           onPress={() => setIsSheetOpen(true)}
         />
       </View>
@@ -80,7 +78,7 @@ export function CallSection(): ReactElement {
             </AppText>
             <AppText color="onPrimary">{service}</AppText>
           </View>
-          <Icon glyph={Phone} color="onPrimary" size={24} />
+          <Icon name="phone" color="onPrimary" size={24} />
         </Touchable>
       ))}
       {undialledNumber !== null && (

@@ -1,4 +1,3 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatElapsedTime, formatSpokenCoordinates } from '../../firstAid/formatters';
@@ -64,7 +63,7 @@ export function CoordinatesCard(): ReactElement {
       )}
       <Button
         variant="tonal"
-        icon={LocateFixed}
+        icon="locate-fixed"
         label={fix ? 'Update my position' : 'Show my coordinates'}
         isBusy={status === 'pending'}
         onPress={updateFix}

@@ -1,6 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
-import Droplet from 'lucide-react-native/icons/droplet';
-import X from 'lucide-react-native/icons/x';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -45,7 +42,7 @@ export function FirstAid({ onBack }: { onBack(): void }): ReactElement {
           <Button
             variant="surface"
             size="small"
-            icon={Droplet}
+            icon="droplet"
             label="Venom in the eyes? Rinse now"
             onPress={scrollToEyeSection}
           />
@@ -57,10 +54,10 @@ export function FirstAid({ onBack }: { onBack(): void }): ReactElement {
             <BiteTimeCard />
           </View>
           <Section title="What to do">
-            <BulletList items={BITE_DO_STEPS} icon={Check} variant="large" />
+            <BulletList items={BITE_DO_STEPS} icon="check" variant="large" />
           </Section>
           <Section title="What not to do">
-            <BulletList items={BITE_DO_NOT_STEPS} icon={X} iconColor="dangerous" variant="large" />
+            <BulletList items={BITE_DO_NOT_STEPS} icon="x" iconColor="dangerous" variant="large" />
           </Section>
           <View
             onLayout={({ nativeEvent }) => {
@@ -68,7 +65,7 @@ export function FirstAid({ onBack }: { onBack(): void }): ReactElement {
             }}
           >
             <Section title="Venom in the eyes">
-              <BulletList items={EYE_STEPS} icon={Droplet} variant="large" />
+              <BulletList items={EYE_STEPS} icon="droplet" variant="large" />
             </Section>
           </View>
           <AppText variant="caption" color="textSecondary">

@@ -1,4 +1,3 @@
-import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { appendPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import { formatDayAndTime } from '../../sightings/formatDates';
@@ -48,7 +47,7 @@ export function SightingRow({
       actionWidth={isLargeText ? LARGE_TEXT_ACTION_WIDTH : ACTION_WIDTH}
       action={
         <Touchable role="button" aria-label="Delete" onPress={() => onDelete(sighting)} style={styles.deleteButton}>
-          <Icon glyph={Trash2} color="onEmergency" />
+          <Icon name="trash-2" color="onEmergency" />
           <AppText variant="label" color="onEmergency">
             Delete
           </AppText>

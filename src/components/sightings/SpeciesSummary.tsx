@@ -1,5 +1,3 @@
-import type { LucideIcon } from 'lucide-react-native';
-import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Species } from '../../species/schema';
@@ -7,7 +5,7 @@ import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IMAGE_ASPECT_RATIO, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { Icon, type IconName } from '../Icon';
 import { ROW_THUMBNAIL_WIDTH } from '../SpeciesRow';
 import { Thumbnail } from '../Thumbnail';
 
@@ -18,7 +16,7 @@ interface SpeciesSummaryProps extends PropsWithChildren {
   species: Species | null;
   title: string;
   thumbnailWidth?: number;
-  placeholderIcon?: LucideIcon;
+  placeholderIcon?: IconName;
 }
 
 /** A thumbnail beside a title, for a species that the guide may not list. `children` go under the title. */
@@ -26,7 +24,7 @@ export function SpeciesSummary({
   species,
   title,
   thumbnailWidth = ROW_THUMBNAIL_WIDTH,
-  placeholderIcon = CircleQuestionMark,
+  placeholderIcon = 'circle-question-mark',
   children,
 }: SpeciesSummaryProps): ReactElement {
   const styles = useStyles();
@@ -37,7 +35,7 @@ export function SpeciesSummary({
         <Thumbnail asset={species.thumbnail} width={thumbnailWidth} />
       ) : (
         <View style={[styles.placeholder, { width: thumbnailWidth }]}>
-          <Icon glyph={placeholderIcon} color="textSecondary" size={24} />
+          <Icon name={placeholderIcon} color="textSecondary" size={24} />
         </View>
       )}
       <View style={!isLargeText && styles.text}>

@@ -1,5 +1,3 @@
-import Dot from 'lucide-react-native/icons/dot';
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -44,12 +42,12 @@ export function Comparison({ pair }: { pair: SpeciesPair }): ReactElement {
   return (
     <View>
       {tellApartNote !== undefined && (
-        <Notice tone="info" icon={Eye} title="How to tell them apart" message={tellApartNote} style={styles.note} />
+        <Notice tone="info" icon="eye" title="How to tell them apart" message={tellApartNote} style={styles.note} />
       )}
       <AttributeRow
         label="Key features"
         pair={pair}
-        renderValue={species => <BulletList items={species.keyFeatures} icon={Dot} variant="small" />}
+        renderValue={species => <BulletList items={species.keyFeatures} icon="dot" variant="small" />}
       />
       <Deferred>
         <AttributeRow

@@ -1,6 +1,3 @@
-import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import Plus from 'lucide-react-native/icons/plus';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -38,7 +35,7 @@ function Slot({ slot, species }: { slot: CompareSlot; species: Species | null })
           <Thumbnail asset={getPhotos(species)[0].asset} width="100%" />
         ) : (
           <View style={styles.emptySlot}>
-            <Icon glyph={Plus} color="primary" size={24} />
+            <Icon name="plus" color="primary" size={24} />
             <AppText variant="smallStrong" color="primary">
               Species {slot}
             </AppText>
@@ -52,7 +49,7 @@ function Slot({ slot, species }: { slot: CompareSlot; species: Species | null })
           onPress={() => dispatch(setSlot({ slot, speciesId: null }))}
           style={[styles.remove, slot === 'A' ? styles.left : styles.right]}
         >
-          <Icon glyph={X} color="onImageBackdrop" size={16} />
+          <Icon name="x" color="onImageBackdrop" size={16} />
         </Touchable>
       )}
     </View>
@@ -69,7 +66,7 @@ export function SlotRow({ speciesA, speciesB }: SlotContents): ReactElement {
       {speciesA && speciesB && (
         <IconButton
           isRaised
-          icon={ArrowLeftRight}
+          icon="arrow-left-right"
           label="Swap"
           onPress={() => dispatch(swapSlots())}
           style={styles.swap}

@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BittenButton } from '../../components/BittenButton';
@@ -34,7 +33,7 @@ export function IdentifyResultsScreen({ navigation }: StackScreenProps<'Identify
           renderItem={({ item }) => <SpeciesRow species={item.species} onPress={openSpecies} />}
           ListHeaderComponent={<ResultsSummary identification={identification} />}
           ListEmptyComponent={
-            <EmptyState icon={SearchX} title={NO_MATCH_MESSAGE} message="One wrong choice is enough to hide a snake.">
+            <EmptyState icon="search-x" title={NO_MATCH_MESSAGE} message="One wrong choice is enough to hide a snake.">
               <DropLastChoiceButton />
             </EmptyState>
           }

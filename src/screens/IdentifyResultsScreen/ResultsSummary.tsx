@@ -1,4 +1,3 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -20,7 +19,7 @@ function LockedDangerNotice({ candidates }: { candidates: Candidate[] }): ReactE
   return (
     <Notice
       tone="danger"
-      icon={Lock}
+      icon="lock"
       title="It could be a dangerous species from the full edition"
       message={sentences.filter(Boolean).join('\n')}
     />

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { Chip } from '../../components/Chip';
 import { ChipRow } from '../../components/ChipRow';
@@ -13,7 +12,7 @@ function BehaviorChip({ behavior }: { behavior: Behavior }): ReactElement {
     <Chip
       role="checkbox"
       label={label}
-      icon={isSelected ? Check : undefined}
+      icon={isSelected ? 'check' : undefined}
       isSelected={isSelected}
       onPress={toggle}
     />

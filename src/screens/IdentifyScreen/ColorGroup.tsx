@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -30,7 +29,7 @@ function Swatch({ color }: { color: Color }): ReactElement {
         <View style={[styles.disc, { backgroundColor: SWATCH_COLORS[color] }]}>
           {isSelected && (
             <View style={styles.check}>
-              <Icon glyph={Check} color="onPrimary" size={14} />
+              <Icon name="check" color="onPrimary" size={14} />
             </View>
           )}
         </View>

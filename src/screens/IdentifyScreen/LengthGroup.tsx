@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -44,7 +43,7 @@ function LengthOption({ lengthClass }: { lengthClass: LengthClass }): ReactEleme
         <View style={[styles.bar, { width: `${barFraction * 100}%` }]} />
       </View>
       <View style={[styles.box, isSelected && styles.selectedBox]}>
-        {isSelected && <Icon glyph={Check} color="onPrimary" size={14} />}
+        {isSelected && <Icon name="check" color="onPrimary" size={14} />}
       </View>
     </Touchable>
   );

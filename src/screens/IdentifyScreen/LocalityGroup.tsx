@@ -1,7 +1,3 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
-import MapIcon from 'lucide-react-native/icons/map';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -40,20 +36,20 @@ export function LocalityGroup(): ReactElement {
               role="checkbox"
               isSelected
               label={getChoiceLabel({ group: 'locality', value: locality })}
-              icon={MapPin}
-              trailingIcon={X}
+              icon="map-pin"
+              trailingIcon="x"
               onPress={() => dispatch(setLocality(null))}
             />
           ) : (
             <Chip
               role="button"
               label={isPending ? 'Finding you…' : 'Use my location'}
-              icon={LocateFixed}
+              icon="locate-fixed"
               isBusy={isPending}
               onPress={isPending ? request.reset : request.start}
             />
           )}
-          <Chip role="button" label={locality ? 'Change' : 'Map or region'} icon={MapIcon} onPress={chooseManually} />
+          <Chip role="button" label={locality ? 'Change' : 'Map or region'} icon="map" onPress={chooseManually} />
         </ChipRow>
         <LocalityRequestNotice request={request} onChooseManually={chooseManually} />
       </Section>

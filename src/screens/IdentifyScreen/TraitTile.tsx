@@ -1,27 +1,27 @@
-import Check from 'lucide-react-native/icons/check';
-import type { PropsWithChildren, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Image, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useGuide } from '../../components/GuideProvider';
 import { Icon } from '../../components/Icon';
 import { Touchable } from '../../components/Touchable';
 import type { TraitChoice } from '../../species/choices';
+import type { AssetPath } from '../../species/schema';
 import { createThemedStyles } from '../../theme/createThemedStyles';
-import { IMAGE_ASPECT_RATIO, RADIUS, SPACING } from '../../theme/metrics';
+import { IMAGE_BOX, RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { useTraitChoice } from './useTraitChoice';
 
-export function TraitTileGrid({ children }: PropsWithChildren): ReactElement {
-  return <View style={gridStyles.grid}>{children}</View>;
-}
+export const TILE_MARGIN = SPACING.xs;
 
-/** A choice with a picture, given as `children`, above its label. */
-export function TraitTile({ choice, children }: PropsWithChildren<{ choice: TraitChoice }>): ReactElement {
+/** A choice with a picture above its label. */
+export function TraitTile({ choice, asset }: { choice: TraitChoice; asset: AssetPath }): ReactElement {
   const styles = useStyles();
+  const { getImageSource } = useGuide();
   const { isWide, isLargeText } = useTheme();
   const { label, isSelected, toggle } = useTraitChoice(choice);
   const columnCount = (isLargeText ? 2 : 3) * (isWide ? 2 : 1);
   return (
-    <View style={[gridStyles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
+    <View style={[styles.cell, { width: `${Math.floor(1000 / columnCount) / 10}%` }]}>
       <Touchable
         role="checkbox"
         aria-label={label}
@@ -29,9 +29,7 @@ export function TraitTile({ choice, children }: PropsWithChildren<{ choice: Trai
         onPress={toggle}
         style={[styles.tile, isSelected && styles.selectedTile]}
       >
-        <View aria-hidden style={styles.picture}>
-          {children}
-        </View>
+        <Image accessibilityIgnoresInvertColors source={getImageSource(asset)} style={styles.picture} />
         <View style={styles.labelBox}>
           <AppText variant="label" color={isSelected ? 'onPrimary' : 'text'} style={styles.label}>
             {label}
@@ -39,7 +37,7 @@ export function TraitTile({ choice, children }: PropsWithChildren<{ choice: Trai
         </View>
         {isSelected && (
           <View style={styles.check}>
-            <Icon glyph={Check} color="onPrimary" size={14} />
+            <Icon name="check" color="onPrimary" size={14} />
           </View>
         )}
       </Touchable>
@@ -47,12 +45,8 @@ export function TraitTile({ choice, children }: PropsWithChildren<{ choice: Trai
   );
 }
 
-const gridStyles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -SPACING.xs },
-  cell: { padding: SPACING.xs },
-});
-
 const useStyles = createThemedStyles(colors => ({
+  cell: { padding: TILE_MARGIN },
   tile: {
     flexGrow: 1,
     overflow: 'hidden',
@@ -62,7 +56,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceMuted,
   },
   selectedTile: { borderColor: colors.primary, backgroundColor: colors.primary },
-  picture: { aspectRatio: IMAGE_ASPECT_RATIO, backgroundColor: colors.imageBackdrop },
+  picture: { ...IMAGE_BOX, backgroundColor: colors.imageBackdrop },
   labelBox: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: 2, paddingVertical: 6 },
   label: { textAlign: 'center' },
   check: {

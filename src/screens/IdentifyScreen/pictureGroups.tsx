@@ -1,47 +1,38 @@
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
-import { useGuide } from '../../components/GuideProvider';
+import { StyleSheet, View } from 'react-native';
 import { Section } from '../../components/Section';
 import type { TraitChoice } from '../../species/choices';
 import { GROUP_LABELS } from '../../species/labels';
 import { HABITATS, HEAD_SHAPES, PATTERNS, SCALE_TYPES } from '../../species/schema';
-import { HabitatPicture } from './HabitatPicture';
-import { TraitTile, TraitTileGrid } from './TraitTile';
+import { TILE_MARGIN, TraitTile } from './TraitTile';
 
-interface IllustratedGroupProps {
+interface PictureGroupProps {
   choices: TraitChoice[];
-  /** The start of the pictures' file names in assets/content/traits/. */
+  /** The start of the pictures' paths in assets/content/. */
   assetPrefix: string;
   hint?: string;
 }
 
-function IllustratedGroup({ choices, assetPrefix, hint }: IllustratedGroupProps): ReactElement {
-  const { getImageSource } = useGuide();
+function PictureGroup({ choices, assetPrefix, hint }: PictureGroupProps): ReactElement {
   return (
     <Section title={GROUP_LABELS[choices[0].group]} hint={hint}>
-      <TraitTileGrid>
+      <View style={styles.grid}>
         {choices.map(choice => (
-          <TraitTile key={choice.value} choice={choice}>
-            <Image
-              accessibilityIgnoresInvertColors
-              source={getImageSource(`traits/${assetPrefix}_${choice.value}.webp`)}
-              style={styles.picture}
-            />
-          </TraitTile>
+          <TraitTile key={choice.value} choice={choice} asset={`${assetPrefix}${choice.value}.webp`} />
         ))}
-      </TraitTileGrid>
+      </View>
     </Section>
   );
 }
 
 export function PatternGroup(): ReactElement {
-  return <IllustratedGroup assetPrefix="pattern" choices={PATTERNS.map(value => ({ group: 'patterns', value }))} />;
+  return <PictureGroup assetPrefix="traits/pattern_" choices={PATTERNS.map(value => ({ group: 'patterns', value }))} />;
 }
 
 export function HeadShapeGroup(): ReactElement {
   return (
-    <IllustratedGroup
-      assetPrefix="head_shape"
+    <PictureGroup
+      assetPrefix="traits/head_shape_"
       choices={HEAD_SHAPES.map(value => ({ group: 'headShapes', value }))}
       hint="Shape is no guide to venom."
     />
@@ -50,8 +41,8 @@ export function HeadShapeGroup(): ReactElement {
 
 export function ScaleTypeGroup(): ReactElement {
   return (
-    <IllustratedGroup
-      assetPrefix="scale_type"
+    <PictureGroup
+      assetPrefix="traits/scale_type_"
       choices={SCALE_TYPES.map(value => ({ group: 'scaleTypes', value }))}
       hint="Use a zoomed photo or a shed skin. Never go closer to look."
     />
@@ -59,19 +50,9 @@ export function ScaleTypeGroup(): ReactElement {
 }
 
 export function HabitatGroup(): ReactElement {
-  return (
-    <Section title={GROUP_LABELS.habitats}>
-      <TraitTileGrid>
-        {HABITATS.map(value => (
-          <TraitTile key={value} choice={{ group: 'habitats', value }}>
-            <HabitatPicture habitat={value} />
-          </TraitTile>
-        ))}
-      </TraitTileGrid>
-    </Section>
-  );
+  return <PictureGroup assetPrefix="habitats/" choices={HABITATS.map(value => ({ group: 'habitats', value }))} />;
 }
 
 const styles = StyleSheet.create({
-  picture: { width: '100%', height: '100%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -TILE_MARGIN },
 });

@@ -1,13 +1,9 @@
-import type { LucideIcon } from 'lucide-react-native';
-import Check from 'lucide-react-native/icons/check';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FileInput from 'lucide-react-native/icons/file-input';
-import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { BulletList } from '../../components/BulletList';
 import { BusyState } from '../../components/BusyState';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
 import { useAnnouncement } from '../../components/useAnnouncement';
 import { formatCount } from '../../sightings/formatCount';
 import type { ImportState, PlannedImport } from './useCsvImport';
@@ -18,7 +14,7 @@ const IMPORT_FACTS = [
   'Your own spreadsheet works too. Save it as CSV UTF-8, with at least a species and a date column.',
 ];
 
-function Outcome({ icon, title, message }: { icon: LucideIcon; title: string; message: string }): ReactElement {
+function Outcome({ icon, title, message }: { icon: IconName; title: string; message: string }): ReactElement {
   useAnnouncement(`${title}. ${message}`);
   return <EmptyState icon={icon} title={title} message={message} />;
 }
@@ -30,23 +26,23 @@ export function ImportStatus({ state }: { state: Exclude<ImportState, PlannedImp
       return (
         <>
           <EmptyState
-            icon={FileInput}
+            icon="file-input"
             title="Restore or add to your list"
             message="Choose a CSV file that you exported from Nyoka. If it's in an e-mail, save it to this phone first."
           />
           <Card>
-            <BulletList items={IMPORT_FACTS} icon={Check} variant="small" />
+            <BulletList items={IMPORT_FACTS} icon="check" variant="small" />
           </Card>
         </>
       );
     case 'reading':
       return <BusyState message="Reading your file…" />;
     case 'failed':
-      return <Outcome icon={FileX} title="Nothing was imported" message={state.message} />;
+      return <Outcome icon="file-x" title="Nothing was imported" message={state.message} />;
     case 'imported':
       return (
         <Outcome
-          icon={CircleCheck}
+          icon="circle-check"
           title={`${formatCount(state.addedCount, 'sighting')} added`}
           message={
             state.skippedCount > 0

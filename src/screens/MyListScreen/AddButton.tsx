@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { Icon } from '../../components/Icon';
 import { useOpenEditor } from '../../components/sightings/useOpenEditor';
@@ -17,7 +16,7 @@ export function AddButton(): ReactElement {
   const right = useColumnMargin() + SPACING.lg;
   return (
     <Touchable role="button" aria-label="Add sighting" onPress={() => openEditor()} style={[styles.button, { right }]}>
-      <Icon glyph={Plus} color="onPrimary" size={26} />
+      <Icon name="plus" color="onPrimary" size={26} />
     </Touchable>
   );
 }

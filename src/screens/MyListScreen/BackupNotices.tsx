@@ -1,5 +1,3 @@
-import Bell from 'lucide-react-native/icons/bell';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
@@ -32,7 +30,7 @@ export function BackupNotices({ csvExport: { state, start, dismiss } }: { csvExp
     <>
       <Notice
         tone="info"
-        icon={Smartphone}
+        icon="smartphone"
         message={formatBannerMessage(lastExportAt)}
         actions={
           <>
@@ -61,7 +59,7 @@ export function BackupNotices({ csvExport: { state, start, dismiss } }: { csvExp
       {isReminderDue && (
         <Notice
           tone="warning"
-          icon={Bell}
+          icon="bell"
           title="Time to export your list"
           message="Some sightings have gone more than 30 days without a backup."
           actions={<Button size="small" variant="surface" label="Export now" isBusy={isBusy} onPress={start} />}

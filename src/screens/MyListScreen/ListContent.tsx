@@ -1,4 +1,3 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BusyState } from '../../components/BusyState';
@@ -21,7 +20,7 @@ export function ListContent({ view, csvExport }: { view: ListView; csvExport: Cs
 
   // An unread list has no counter and no empty state, since either would say that sightings are gone.
   const emptyState = isReady ? (
-    <EmptyState icon={NotebookPen} title="No sightings yet – add one from any species page or tap +" />
+    <EmptyState icon="notebook-pen" title="No sightings yet – add one from any species page or tap +" />
   ) : (
     <BusyState message="Opening your list…" />
   );

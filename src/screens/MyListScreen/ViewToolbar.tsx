@@ -1,6 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import List from 'lucide-react-native/icons/list';
-import MapIcon from 'lucide-react-native/icons/map';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -15,8 +12,8 @@ import { useTheme } from '../../theme/ThemeProvider';
 import type { ListView, ViewMode } from './useListView';
 
 const MODE_SEGMENTS: Segment<ViewMode>[] = [
-  { value: 'list', label: 'List', icon: List },
-  { value: 'map', label: 'Map', icon: MapIcon },
+  { value: 'list', label: 'List', icon: 'list' },
+  { value: 'map', label: 'Map', icon: 'map' },
 ];
 /** With large text, the icons would push the filter off the screen. */
 const TEXT_ONLY_SEGMENTS = MODE_SEGMENTS.map(({ value, label }) => ({ value, label }));
@@ -47,7 +44,7 @@ export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view
           role="button"
           label={isLargeText && !lastSighting ? 'All' : filterLabel}
           accessibilityLabel={`Filter: ${filterLabel}`}
-          trailingIcon={ChevronDown}
+          trailingIcon="chevron-down"
           isSelected={filterSpeciesId !== null}
           onPress={() => navigation.navigate('SightingFilter', { speciesId: filterSpeciesId })}
         />

@@ -1,4 +1,3 @@
-import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState, type ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -90,7 +89,7 @@ export function CoordinatesField({ form: { values, errors, updateValues } }: { f
         <Button
           size="small"
           variant="tonal"
-          icon={LocateFixed}
+          icon="locate-fixed"
           label={fixStatus === 'pending' ? 'Finding you…' : 'Use my location'}
           isBusy={fixStatus === 'pending'}
           onPress={fillFromFix}

@@ -1,6 +1,4 @@
 import clamp from 'lodash/clamp';
-import Minus from 'lucide-react-native/icons/minus';
-import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../components/IconButton';
@@ -28,7 +26,7 @@ export function CountField({ value, error, onChange }: CountFieldProps): ReactEl
     <Field label="Count" error={error}>
       <View style={styles.stepper}>
         <IconButton
-          icon={Minus}
+          icon="minus"
           label="One fewer"
           isDisabled={count <= MIN_COUNT}
           onPress={() => changeCount(-1)}
@@ -44,7 +42,7 @@ export function CountField({ value, error, onChange }: CountFieldProps): ReactEl
           style={styles.input}
         />
         <IconButton
-          icon={Plus}
+          icon="plus"
           label="One more"
           isDisabled={count >= MAX_COUNT}
           onPress={() => changeCount(1)}

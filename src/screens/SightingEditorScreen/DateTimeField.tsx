@@ -1,5 +1,3 @@
-import Calendar from 'lucide-react-native/icons/calendar';
-import Clock from 'lucide-react-native/icons/clock';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -16,7 +14,7 @@ type Mode = DateTimePickerProps['mode'];
 
 const MODES: Mode[] = ['date', 'time'];
 const LABELS = { date: 'Date', time: 'Time' };
-const ICONS = { date: Calendar, time: Clock };
+const ICONS = { date: 'calendar', time: 'clock' } as const;
 
 interface DateTimeFieldProps {
   values: Record<Mode, string>;
@@ -53,7 +51,7 @@ export function DateTimeField({ values, error, onChange }: DateTimeFieldProps): 
               error !== undefined && fieldStyles.invalid,
             ]}
           >
-            <Icon glyph={ICONS[mode]} color="textSecondary" size={18} />
+            <Icon name={ICONS[mode]} color="textSecondary" size={18} />
             <AppText>{texts[mode]}</AppText>
           </Touchable>
         ))}

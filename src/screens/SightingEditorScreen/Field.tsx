@@ -1,4 +1,3 @@
-import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -27,7 +26,7 @@ export function Field({ label, hint, error, style, children }: FieldProps): Reac
       {children}
       {error !== undefined && (
         <View style={styles.error}>
-          <Icon glyph={CircleAlert} color="dangerous" size={18} />
+          <Icon name="circle-alert" color="dangerous" size={18} />
           <AppText variant="small" color="dangerous" style={styles.errorText}>
             {error}
           </AppText>

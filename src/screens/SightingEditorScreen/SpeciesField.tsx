@@ -1,5 +1,3 @@
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Search from 'lucide-react-native/icons/search';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -53,14 +51,14 @@ export function SpeciesField({ speciesId, storedSighting, error }: SpeciesFieldP
           species={species ?? null}
           title={title}
           thumbnailWidth={96}
-          placeholderIcon={reference ? undefined : Search}
+          placeholderIcon={reference ? undefined : 'search'}
         >
           <AppText variant={reference ? 'scientificName' : 'small'} color="textSecondary">
             {subtitle}
           </AppText>
           {species && <DangerBadge level={species.dangerLevel} />}
         </SpeciesSummary>
-        <Icon glyph={ChevronRight} color="textSecondary" />
+        <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
     </Field>
   );

@@ -1,4 +1,3 @@
-import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -57,7 +56,7 @@ export function Carousel({ species }: { species: Species }): ReactElement {
           {formatPhotoCaption(photos[index])}
         </AppText>
         <View style={styles.position}>
-          <Icon glyph={Maximize2} color="onImageBackdrop" size={12} />
+          <Icon name="maximize-2" color="onImageBackdrop" size={12} />
           <AppText variant="label" color="onImageBackdrop">
             {index + 1} / {photos.length}
           </AppText>

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +26,7 @@ export function DetailHeader({ title, isSolid, onBack }: DetailHeaderProps): Rea
     <View style={[styles.header, insetStyle, isSolid && styles.solid]}>
       {/* The image backdrop is light in both themes. */}
       {isFocused && !isSolid && <StatusBar barStyle="dark-content" />}
-      <IconButton icon={ChevronLeft} label="Back" isRaised={!isSolid} onPress={onBack} />
+      <IconButton icon="chevron-left" label="Back" isRaised={!isSolid} onPress={onBack} />
       {isSolid && !isLargeText && (
         <AppText variant="speciesName" numberOfLines={2} style={styles.title}>
           {title}

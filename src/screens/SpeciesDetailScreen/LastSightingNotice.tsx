@@ -1,4 +1,3 @@
-import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import type { ReactElement } from 'react';
 import { Notice } from '../../components/Notice';
 import { formatDate } from '../../sightings/formatDates';
@@ -13,7 +12,7 @@ export function LastSightingNotice({ speciesId }: { speciesId: string }): ReactE
   return (
     <Notice
       tone="info"
-      icon={NotebookPen}
+      icon="notebook-pen"
       title={`You last saw one on ${formatDate(sighting.observedAt)}`}
       message={sighting.placeText || undefined}
     />

@@ -1,4 +1,3 @@
-import Columns2 from 'lucide-react-native/icons/columns-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -32,7 +31,7 @@ export function SimilarSpeciesSection({ species }: { species: Species }): ReactE
             <Button
               variant="tonal"
               size="small"
-              icon={Columns2}
+              icon="columns-2"
               label="Compare"
               accessibilityLabel={`Compare with ${lookAlike.commonName}`}
               onPress={() => openCompare({ A: species.id, B: lookAlike.id })}

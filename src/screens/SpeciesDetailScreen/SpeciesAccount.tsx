@@ -1,4 +1,3 @@
-import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -37,7 +36,7 @@ export function SpeciesAccount({ species }: { species: Species }): ReactElement 
         <DangerousLookAlikeNotice speciesList={[species]} />
       </View>
       <Section title="Key features">
-        <BulletList items={species.keyFeatures} icon={Eye} />
+        <BulletList items={species.keyFeatures} icon="eye" />
       </Section>
       <Deferred>
         <LastSightingNotice speciesId={species.id} />

@@ -1,6 +1,3 @@
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, ScrollView, StyleSheet } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -53,7 +50,7 @@ function OptionChip<Value>({ name, options, value, onChange }: OptionChipProps<V
         role="button"
         label={value === null ? name : valueLabel}
         accessibilityLabel={`${name}: ${valueLabel}`}
-        trailingIcon={ChevronDown}
+        trailingIcon="chevron-down"
         isSelected={value !== null}
         onPress={openSheet}
       />
@@ -107,8 +104,8 @@ export function FilterBar({
         <Chip
           role="checkbox"
           label={locality ? getChoiceLabel({ group: 'locality', value: locality }) : 'Near me'}
-          icon={MapPin}
-          trailingIcon={locality ? X : undefined}
+          icon="map-pin"
+          trailingIcon={locality ? 'x' : undefined}
           isSelected={locality !== null}
           isBusy={request.status === 'pending'}
           onPress={toggleNearMe}

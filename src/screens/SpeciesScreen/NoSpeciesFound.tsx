@@ -1,4 +1,3 @@
-import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 import { Button } from '../../components/Button';
@@ -19,11 +18,11 @@ export function NoSpeciesFound({ filteredOutCount, onClearFilters, onClearSearch
   return (
     <ScrollView keyboardShouldPersistTaps="handled" automaticallyAdjustKeyboardInsets>
       {filteredOutCount > 0 ? (
-        <EmptyState icon={SearchX} title={TITLE} message={`Your filters hide ${filteredOutCount} species.`}>
+        <EmptyState icon="search-x" title={TITLE} message={`Your filters hide ${filteredOutCount} species.`}>
           <Button variant="tonal" label="Clear filters" onPress={onClearFilters} />
         </EmptyState>
       ) : (
-        <EmptyState icon={SearchX} title={TITLE} message="Check the spelling, or try a local or scientific name.">
+        <EmptyState icon="search-x" title={TITLE} message="Check the spelling, or try a local or scientific name.">
           <Button variant="tonal" label="Show all species" onPress={onClearSearch} />
         </EmptyState>
       )}

@@ -1,5 +1,4 @@
-import type { ReactElement } from 'react';
-import Svg, { Path } from 'react-native-svg';
+import sharp from 'sharp';
 import type { Habitat } from '../../species/schema';
 
 /** Filled shapes on an 80 by 60 canvas, from back to front. */
@@ -96,12 +95,11 @@ const SCENES: Record<Habitat, Scene> = {
   ],
 };
 
-export function HabitatPicture({ habitat }: { habitat: Habitat }): ReactElement {
-  return (
-    <Svg width="100%" height="100%" viewBox="0 0 80 60" preserveAspectRatio="xMidYMid slice">
-      {SCENES[habitat].map(([fill, path]) => (
-        <Path key={fill} fill={fill} d={path} />
-      ))}
-    </Svg>
-  );
+export function drawHabitatSvg(habitat: Habitat): string {
+  const shapes = SCENES[habitat].map(([fill, path]) => `<path fill="${fill}" d="${path}"/>`);
+  return `<svg xmlns="http://www.w3.org/2000/svg" width="480" height="360" viewBox="0 0 80 60">${shapes.join('')}</svg>`;
+}
+
+export function renderHabitatPicture(habitat: Habitat): Promise<Buffer> {
+  return sharp(Buffer.from(drawHabitatSvg(habitat))).webp({ lossless: true }).toBuffer();
 }
