@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import type { ImageSourcePropType } from 'react-native';
 import type { Edition } from '../edition';
 import { isSpeciesLocked, type EditionName } from '../species/edition';
@@ -42,8 +42,7 @@ function createGuide({ name: editionName, catalog, images }: Edition): Guide {
 const GuideContext = createContext<Guide | null>(null);
 
 export function GuideProvider({ edition, children }: PropsWithChildren<{ edition: Edition }>): ReactElement {
-  const guide = useMemo(() => createGuide(edition), [edition]);
-  return <GuideContext value={guide}>{children}</GuideContext>;
+  return <GuideContext value={createGuide(edition)}>{children}</GuideContext>;
 }
 
 export function useGuide(): Guide {

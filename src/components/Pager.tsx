@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
@@ -29,6 +29,8 @@ export function Pager({
 }: PagerProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const isMotionReduced = useReducedMotion();
+  // The neighbours mount in a background render, after the first paint.
+  const mountedDistance = useDeferredValue(1, 0);
   /** The page width at which the scroll offset was last aligned to `index`. */
   const alignedPageWidth = useRef<number | null>(null);
 
@@ -64,7 +66,7 @@ export function Pager({
     >
       {Array.from({ length: pageCount }, (_, pageIndex) => (
         <View key={pageIndex} style={[styles.page, { width: pageWidth }]}>
-          {Math.abs(pageIndex - index) <= 1 && renderPage(pageIndex)}
+          {Math.abs(pageIndex - index) <= mountedDistance && renderPage(pageIndex)}
         </View>
       ))}
     </ScrollView>

@@ -11,16 +11,14 @@ interface SectionProps extends PropsWithChildren {
 export function Section({ title, hint, children }: SectionProps): ReactElement {
   return (
     <View style={styles.section}>
-      <View>
-        <AppText role="heading" variant="heading">
-          {title}
+      <AppText role="heading" variant="heading">
+        {title}
+      </AppText>
+      {hint !== undefined && (
+        <AppText variant="small" color="textSecondary" style={styles.hint}>
+          {hint}
         </AppText>
-        {hint !== undefined && (
-          <AppText variant="small" color="textSecondary">
-            {hint}
-          </AppText>
-        )}
-      </View>
+      )}
       {children}
     </View>
   );
@@ -28,4 +26,5 @@ export function Section({ title, hint, children }: SectionProps): ReactElement {
 
 const styles = StyleSheet.create({
   section: { gap: SPACING.sm },
+  hint: { marginTop: -SPACING.sm },
 });

@@ -1,9 +1,13 @@
 import type { ReactElement } from 'react';
-import { Image, type DimensionValue } from 'react-native';
+import { Image, View, type DimensionValue } from 'react-native';
 import type { AssetPath } from '../species/schema';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { IMAGE_BOX, RADIUS } from '../theme/metrics';
 import { useGuide } from './GuideProvider';
+import { Icon, type IconName } from './Icon';
+
+export const ROW_THUMBNAIL_WIDTH = 112;
+export const COMPACT_THUMBNAIL_WIDTH = 72;
 
 interface ThumbnailProps {
   asset: AssetPath;
@@ -26,7 +30,17 @@ export function Thumbnail({ asset, width, isDimmed = false }: ThumbnailProps): R
   );
 }
 
+export function ThumbnailPlaceholder({ icon, width }: { icon: IconName; width: number }): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={[styles.image, styles.placeholder, { width }]}>
+      <Icon name={icon} color="textSecondary" size={24} />
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   image: { ...IMAGE_BOX, borderRadius: RADIUS.medium, backgroundColor: colors.imageBackdrop },
+  placeholder: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceMuted },
   dimmed: { opacity: 0.4 },
 }));

@@ -1,13 +1,13 @@
-import { useStackNavigation } from '../navigation/routes';
 import { setSlots, type CompareState } from '../store/compareSlice';
 import { useAppDispatch } from '../store/hooks';
+import { useShowTab } from './useShowTab';
 
 /** Returns a callback that fills the slots and shows the Compare tab. */
 export function useOpenCompare(): (slots: CompareState) => void {
   const dispatch = useAppDispatch();
-  const navigation = useStackNavigation();
+  const showTab = useShowTab();
   return slots => {
     dispatch(setSlots(slots));
-    navigation.popTo('Tabs', { screen: 'Compare' });
+    showTab('Compare');
   };
 }

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import { Keyboard } from 'react-native';
 import { useStackNavigation } from '../navigation/routes';
 import type { Species } from '../species/schema';
@@ -8,14 +7,11 @@ import { useGuide } from './GuideProvider';
 export function useOpenSpecies(): (species: Species) => void {
   const navigation = useStackNavigation();
   const { isLocked } = useGuide();
-  return useCallback(
-    species => {
-      // The second tap of a double tap arrives after the screen has lost focus.
-      if (navigation.isFocused()) {
-        Keyboard.dismiss();
-        navigation.push(isLocked(species) ? 'LockedSpecies' : 'SpeciesDetail', { speciesId: species.id });
-      }
-    },
-    [navigation, isLocked],
-  );
+  return species => {
+    // The second tap of a double tap arrives after the screen has lost focus.
+    if (navigation.isFocused()) {
+      Keyboard.dismiss();
+      navigation.push(isLocked(species) ? 'LockedSpecies' : 'SpeciesDetail', { speciesId: species.id });
+    }
+  };
 }

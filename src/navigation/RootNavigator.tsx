@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { AboutScreen } from '../screens/AboutScreen/AboutScreen';
 import { ComparePickerScreen } from '../screens/ComparePickerScreen';
@@ -26,10 +26,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 export function RootNavigator(): ReactElement {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
-  const navigationTheme = useMemo(() => {
-    const baseTheme = isDark ? DarkTheme : DefaultTheme;
-    return { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
-  }, [colors, isDark]);
+  const baseTheme = isDark ? DarkTheme : DefaultTheme;
+  const navigationTheme = { ...baseTheme, colors: { ...baseTheme.colors, background: colors.background } };
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>

@@ -8,6 +8,7 @@ import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './routes';
+import { usePreloadTabs } from './usePreloadTabs';
 
 const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
   Species: { label: 'Species', icon: 'book-open' },
@@ -19,42 +20,58 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName }> = {
 /** iOS has no trait for a tab, so VoiceOver would announce no role. */
 const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const styles = useStyles();
+interface TabButtonProps {
+  routeName: keyof TabParamList;
+  routeKey: string;
+  isSelected: boolean;
+  navigation: BottomTabBarProps['navigation'];
+}
 
-  function selectTab(index: number): void {
-    const route = state.routes[index];
+function TabButton({ routeName, routeKey, isSelected, navigation }: TabButtonProps): ReactElement {
+  const styles = useStyles();
+  const { label, icon } = TABS[routeName];
+  const color = isSelected ? 'primary' : 'textSecondary';
+
+  function selectTab(): void {
     // A list scrolls to its top when its own tab is pressed again.
-    navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-    navigation.navigate(route.name);
+    navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+    navigation.navigate(routeName);
   }
 
   return (
+    <Touchable
+      testID={`tab-${label}`}
+      role={TAB_ROLE}
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={selectTab}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+        <Icon name={icon} color={color} size={22} />
+      </View>
+      <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
+  usePreloadTabs(navigation);
+  return (
     <View style={[styles.bar, { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const { label, icon } = TABS[route.name as keyof TabParamList];
-          const isSelected = index === state.index;
-          const color = isSelected ? 'primary' : 'textSecondary';
-          return (
-            <Touchable
-              key={route.key}
-              testID={`tab-${label}`}
-              role={TAB_ROLE}
-              aria-label={label}
-              aria-selected={isSelected}
-              onPress={() => selectTab(index)}
-              style={styles.tab}
-            >
-              <View style={[styles.pill, isSelected && styles.selectedPill]}>
-                <Icon name={icon} color={color} size={22} />
-              </View>
-              <AppText variant="label" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
-                {label}
-              </AppText>
-            </Touchable>
-          );
-        })}
+        {state.routes.map((route, index) => (
+          <TabButton
+            key={route.key}
+            routeName={route.name as keyof TabParamList}
+            routeKey={route.key}
+            isSelected={index === state.index}
+            navigation={navigation}
+          />
+        ))}
       </View>
     </View>
   );

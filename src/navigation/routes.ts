@@ -1,16 +1,12 @@
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { Sighting } from '../sightings/schema';
 import type { CompareSlot } from '../store/compareSlice';
-
-export type SavedSighting = Pick<Sighting, 'id' | 'speciesId'>;
 
 export type TabParamList = {
   Species: undefined;
   Identify: undefined;
   Compare: undefined;
-  /** The parameters ask the tab to set its species filter, or to show a sighting that was just saved. */
-  MyList: { filterSpeciesId: string | null } | { savedSighting: SavedSighting } | undefined;
+  MyList: undefined;
 };
 
 export type StackParamList = {
@@ -25,7 +21,7 @@ export type StackParamList = {
   /** `sightingId` edits a sighting. Otherwise the sighting is new. `speciesId` is the species that was chosen for it. */
   SightingEditor: { sightingId?: string; speciesId?: string };
   SightingSpeciesPicker: undefined;
-  SightingFilter: { speciesId: string | null };
+  SightingFilter: undefined;
   MarkerSightings: { sightingIds: string[] };
   Import: undefined;
   FirstAid: undefined;

@@ -1,29 +1,26 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Button } from '../components/Button';
 import { DangerousLookAlikeNotice } from '../components/DangerousLookAlikeNotice';
 import { DangerSummary } from '../components/DangerSummary';
 import { useGuide } from '../components/GuideProvider';
 import { SheetPanel } from '../components/SheetPanel';
-import { ROW_THUMBNAIL_WIDTH } from '../components/SpeciesRow';
-import { Thumbnail } from '../components/Thumbnail';
+import { SpeciesSummary, useSummaryLayout } from '../components/SpeciesSummary';
 import type { StackScreenProps } from '../navigation/routes';
-import { SPACING } from '../theme/metrics';
 
 export function LockedSpeciesScreen({ navigation, route }: StackScreenProps<'LockedSpecies'>): ReactElement {
   const { getSpecies, catalog, unlockedSpecies } = useGuide();
   const species = getSpecies(route.params.speciesId);
+  const summaryLayout = useSummaryLayout();
   return (
     <SheetPanel title="Available in full edition" onClose={navigation.goBack}>
-      <View style={styles.species}>
-        <Thumbnail asset={species.thumbnail} width={ROW_THUMBNAIL_WIDTH} />
-        <View style={styles.names}>
-          <AppText variant="heading">{species.commonName}</AppText>
+      <View style={summaryLayout}>
+        <SpeciesSummary species={species} title={species.commonName}>
           <AppText variant="scientificName" color="textSecondary">
             {species.scientificName}
           </AppText>
-        </View>
+        </SpeciesSummary>
       </View>
       <DangerSummary species={species} />
       <DangerousLookAlikeNotice speciesList={[species]} />
@@ -35,8 +32,3 @@ export function LockedSpeciesScreen({ navigation, route }: StackScreenProps<'Loc
     </SheetPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  species: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  names: { flexGrow: 1, flexShrink: 1 },
-});

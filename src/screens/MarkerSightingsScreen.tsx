@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { Screen } from '../components/Screen';
@@ -16,17 +16,14 @@ export function MarkerSightingsScreen({ navigation, route }: StackScreenProps<'M
   const { sightingIds } = route.params;
   const allSightings = useAppSelector(selectSightings);
   const { paddingBottom } = useBottomPadding();
-  const sightings = useMemo(() => {
-    const idSet = new Set(sightingIds);
-    return allSightings.filter(({ id }) => idSet.has(id));
-  }, [allSightings, sightingIds]);
-  const items = useMemo(() => createListItems(sightings), [sightings]);
+  const idSet = new Set(sightingIds);
+  const sightings = allSightings.filter(({ id }) => idSet.has(id));
 
   return (
     <Screen>
       <StackHeader title={`${formatCount(sightings.length, 'sighting')} in this area`} onBack={navigation.goBack} />
       <SightingList
-        items={items}
+        items={createListItems(sightings)}
         paddingBottom={paddingBottom}
         emptyState={
           <EmptyState icon="map-pin" title="No sightings left here">

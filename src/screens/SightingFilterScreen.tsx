@@ -1,14 +1,15 @@
 import deburr from 'lodash/deburr';
 import sortBy from 'lodash/sortBy';
-import { useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { RowList } from '../components/RowList';
 import { Screen } from '../components/Screen';
-import { COMPACT_THUMBNAIL_WIDTH, SpeciesSummary } from '../components/sightings/SpeciesSummary';
 import { useDescribeSpecies } from '../components/sightings/useDescribeSpecies';
+import { SpeciesSummary, useSummaryLayout } from '../components/SpeciesSummary';
 import { StackHeader } from '../components/StackHeader';
+import { COMPACT_THUMBNAIL_WIDTH } from '../components/Thumbnail';
 import { Touchable } from '../components/Touchable';
 import { useBottomPadding } from '../components/useBottomPadding';
 import { useColumnMargin } from '../components/useColumnMargin';
@@ -16,7 +17,8 @@ import type { StackScreenProps } from '../navigation/routes';
 import { formatCount } from '../sightings/formatCount';
 import { formatDate } from '../sightings/formatDates';
 import type { Species } from '../species/schema';
-import { useAppSelector } from '../store/hooks';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { selectFilterSpeciesId, setSpeciesFilter } from '../store/listViewSlice';
 import { selectSeenSpecies, selectSightings } from '../store/sightingsSelectors';
 import { SPACING } from '../theme/metrics';
 
@@ -31,34 +33,40 @@ function useFilterOptions(): FilterOption[] {
   const describeSpecies = useDescribeSpecies();
   const seenSpecies = useAppSelector(selectSeenSpecies);
   const totalCount = useAppSelector(selectSightings).length;
-  return useMemo(() => {
-    const speciesOptions = seenSpecies.map(({ sightingCount, lastSighting }) => {
-      const { speciesId, species, displayName } = describeSpecies(lastSighting);
-      const detail = `${formatCount(sightingCount, 'sighting')} · last on ${formatDate(lastSighting.observedAt)}`;
-      return { speciesId, species, title: displayName, detail };
-    });
-    return [
-      { speciesId: null, species: null, title: 'All species', detail: formatCount(totalCount, 'sighting') },
-      ...sortBy(speciesOptions, ({ title }) => deburr(title).toLowerCase()),
-    ];
-  }, [describeSpecies, seenSpecies, totalCount]);
+  const speciesOptions = seenSpecies.map(({ sightingCount, lastSighting }) => {
+    const { speciesId, species, displayName } = describeSpecies(lastSighting);
+    const detail = `${formatCount(sightingCount, 'sighting')} · last on ${formatDate(lastSighting.observedAt)}`;
+    return { speciesId, species, title: displayName, detail };
+  });
+  return [
+    { speciesId: null, species: null, title: 'All species', detail: formatCount(totalCount, 'sighting') },
+    ...sortBy(speciesOptions, ({ title }) => deburr(title).toLowerCase()),
+  ];
 }
 
 /** Every species that the user has seen, as the choices of the filter in My List. */
-export function SightingFilterScreen({ navigation, route }: StackScreenProps<'SightingFilter'>): ReactElement {
+export function SightingFilterScreen({ navigation }: StackScreenProps<'SightingFilter'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const filterSpeciesId = useAppSelector(selectFilterSpeciesId);
+  const summaryLayout = useSummaryLayout();
   const options = useFilterOptions();
   const bottomPadding = useBottomPadding();
   const paddingHorizontal = useColumnMargin() + SPACING.lg;
 
+  function applyFilter(speciesId: string | null): void {
+    dispatch(setSpeciesFilter(speciesId));
+    navigation.goBack();
+  }
+
   function renderOption({ item: { speciesId, species, title, detail } }: { item: FilterOption }): ReactElement {
-    const isSelected = speciesId === route.params.speciesId;
+    const isSelected = speciesId === filterSpeciesId;
     return (
       <Touchable
         role="radio"
         aria-label={`${title}, ${detail}`}
         aria-checked={isSelected}
-        onPress={() => navigation.popTo('Tabs', { screen: 'MyList', params: { filterSpeciesId: speciesId } })}
-        style={styles.option}
+        onPress={() => applyFilter(speciesId)}
+        style={[summaryLayout, isSelected && styles.selectedOption]}
       >
         <SpeciesSummary
           species={species}
@@ -70,7 +78,11 @@ export function SightingFilterScreen({ navigation, route }: StackScreenProps<'Si
             {detail}
           </AppText>
         </SpeciesSummary>
-        {isSelected && <Icon name="check" color="primary" />}
+        {isSelected && (
+          <View style={styles.check}>
+            <Icon name="check" color="primary" />
+          </View>
+        )}
       </Touchable>
     );
   }
@@ -89,5 +101,6 @@ export function SightingFilterScreen({ navigation, route }: StackScreenProps<'Si
 }
 
 const styles = StyleSheet.create({
-  option: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingVertical: 6 },
+  selectedOption: { paddingRight: SPACING.xxl },
+  check: { position: 'absolute', top: 0, right: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -1,9 +1,12 @@
-import { formatMonthHeading } from './formatDates';
 import type { Sighting } from './schema';
 import { getMonth } from './sightingOrder';
 
-export type ListItem =
-  { type: 'heading'; key: string; title: string } | { type: 'sighting'; key: string; sighting: Sighting };
+/** A sighting, or the month (`YYYY-MM`) that heads a run of them. An unchanged item keeps its identity. */
+export type ListItem = Sighting | string;
+
+export function isMonthHeading(item: ListItem): item is string {
+  return typeof item === 'string';
+}
 
 /** Puts a heading before the first sighting of each month. */
 export function createListItems(sortedSightings: readonly Sighting[]): ListItem[] {
@@ -12,9 +15,9 @@ export function createListItems(sortedSightings: readonly Sighting[]): ListItem[
   for (const sighting of sortedSightings) {
     if (month === null || !sighting.observedAt.startsWith(month)) {
       month = getMonth(sighting);
-      items.push({ type: 'heading', key: `month ${month}`, title: formatMonthHeading(month) });
+      items.push(month);
     }
-    items.push({ type: 'sighting', key: sighting.id, sighting });
+    items.push(sighting);
   }
   return items;
 }

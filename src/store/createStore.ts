@@ -7,6 +7,7 @@ import { createUserDataRepository, type UserDataRepository } from '../storage/us
 import { biteSlice } from './biteSlice';
 import { compareSlice } from './compareSlice';
 import { identifySlice } from './identifySlice';
+import { listViewSlice } from './listViewSlice';
 import { locationSlice } from './locationSlice';
 import { settingsSlice } from './settingsSlice';
 import { finishLoad, insertSightings, sightingsReducer } from './sightingsSlice';
@@ -23,7 +24,7 @@ interface ThunkDependencies extends StoreDependencies {
   repository: UserDataRepository;
 }
 
-const rootReducer = combineSlices(biteSlice, compareSlice, identifySlice, locationSlice, settingsSlice, {
+const rootReducer = combineSlices(biteSlice, compareSlice, identifySlice, listViewSlice, locationSlice, settingsSlice, {
   sightings: sightingsReducer,
 });
 

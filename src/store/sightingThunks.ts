@@ -5,8 +5,9 @@ import type { Sighting } from '../sightings/schema';
 import { validateForm, type FormErrors, type FormResult } from '../sightings/validateForm';
 import type { AppThunk } from './createStore';
 import type { Failure } from './failure';
+import { selectFilterSpeciesId, setSpeciesFilter } from './listViewSlice';
 import { runAfterLoad } from './loadUserData';
-import { selectSightingById, selectSightings } from './sightingsSelectors';
+import { selectFilteredSightings, selectSightingById, selectSightings } from './sightingsSelectors';
 import { removeSighting, upsertSighting } from './sightingsSlice';
 
 export type SaveResult =
@@ -62,8 +63,9 @@ export function saveSighting(
     );
 }
 
+/** Also ends a species filter that has no sightings left. It never rejects. */
 export function deleteSighting(id: string): AppThunk<Promise<DeleteResult>> {
-  return dispatch =>
+  return (dispatch, getState) =>
     dispatch(
       runAfterLoad(async (session): Promise<DeleteResult> => {
         try {
@@ -72,6 +74,9 @@ export function deleteSighting(id: string): AppThunk<Promise<DeleteResult>> {
           return { status: 'failed', message: "Couldn't delete – try again" };
         }
         dispatch(removeSighting(id));
+        if (selectFilteredSightings(getState(), selectFilterSpeciesId(getState())).length === 0) {
+          dispatch(setSpeciesFilter(null));
+        }
         return { status: 'deleted' };
       }),
     );

@@ -1,6 +1,8 @@
 import { buildSighting } from '../../test/builders/buildSighting';
 import { launchStore } from '../../test/builders/launchStore';
+import { formatMonthHeading } from '../sightings/formatDates';
 import { createEditFormValues } from '../sightings/formValues';
+import { isMonthHeading } from '../sightings/listItems';
 import { selectLastSighting, selectListItems, selectSeenSpecies } from './sightingsSelectors';
 import { saveSighting } from './sightingThunks';
 
@@ -12,7 +14,7 @@ const sightings = [
 ];
 
 function getLabels(...parameters: Parameters<typeof selectListItems>) {
-  return selectListItems(...parameters).map(item => (item.type === 'heading' ? item.title : item.sighting.id));
+  return selectListItems(...parameters).map(item => (isMonthHeading(item) ? formatMonthHeading(item) : item.id));
 }
 
 test('lists newest first under one heading for each month', async () => {

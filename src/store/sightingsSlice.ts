@@ -1,4 +1,4 @@
-import { createAction, type UnknownAction } from '@reduxjs/toolkit';
+import { createAction, prepareAutoBatched, type UnknownAction } from '@reduxjs/toolkit';
 import type { Sighting } from '../sightings/schema';
 import { sortNewestFirst, upsertNewestFirst } from '../sightings/sightingOrder';
 import type { LoadFailure } from '../storage/readUserData';
@@ -16,9 +16,10 @@ const initialState: SightingsState = { status: 'loading', failure: null, items: 
 
 export const startLoad = createAction('sightings/startLoad');
 export const finishLoad = createAction<LoadResult>('sightings/finishLoad');
-export const upsertSighting = createAction<Sighting>('sightings/upsertSighting');
 export const insertSightings = createAction<readonly Sighting[]>('sightings/insertSightings');
-export const removeSighting = createAction<string>('sightings/removeSighting');
+// Subscribers hear of these two on the next frame, so that the editor starts to close before the list renders.
+export const upsertSighting = createAction('sightings/upsertSighting', prepareAutoBatched<Sighting>());
+export const removeSighting = createAction('sightings/removeSighting', prepareAutoBatched<string>());
 
 /** A plain reducer, because `createSlice` would have Immer draft and deep-freeze up to 50,000 records. */
 export function sightingsReducer(state: SightingsState = initialState, action: UnknownAction): SightingsState {

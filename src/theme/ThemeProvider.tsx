@@ -1,4 +1,4 @@
-import { createContext, useContext, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { createContext, useContext, type PropsWithChildren, type ReactElement } from 'react';
 import { useColorScheme, useWindowDimensions } from 'react-native';
 import { DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
 
@@ -21,10 +21,7 @@ export function ThemeProvider({ children }: PropsWithChildren): ReactElement {
   const { width, fontScale } = useWindowDimensions();
   const isWide = width >= MIN_WIDE_WIDTH;
   const isLargeText = fontScale >= MIN_LARGE_FONT_SCALE;
-  const theme = useMemo(
-    () => ({ colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark, isWide, isLargeText }),
-    [isDark, isWide, isLargeText],
-  );
+  const theme = { colors: isDark ? DARK_COLORS : LIGHT_COLORS, isDark, isWide, isLargeText };
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

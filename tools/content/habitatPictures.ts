@@ -101,5 +101,7 @@ export function drawHabitatSvg(habitat: Habitat): string {
 }
 
 export function renderHabitatPicture(habitat: Habitat): Promise<Buffer> {
-  return sharp(Buffer.from(drawHabitatSvg(habitat))).webp({ lossless: true }).toBuffer();
+  return sharp(Buffer.from(drawHabitatSvg(habitat)))
+    .webp({ lossless: true })
+    .toBuffer();
 }

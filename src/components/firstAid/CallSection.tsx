@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EMERGENCY_NUMBERS, getCallUrl } from '../../firstAid/emergencyNumbers';
 import { findArea, findNearestCountry } from '../../species/rangeLookup';
@@ -29,7 +29,7 @@ export function CallSection(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [undialledNumber, setUndialledNumber] = useState<string | null>(null);
 
-  const fixArea = useMemo(() => fix && findArea(geography, [fix.longitude, fix.latitude]), [geography, fix]);
+  const fixArea = fix && findArea(geography, [fix.longitude, fix.latitude]);
   // Northern Mozambique is outside the guide's region, but has Mozambique's numbers.
   const fixCountry = fixArea ?? (fix && findNearestCountry(geography, [fix.longitude, fix.latitude]));
   const countryCode = chosenCountryCode ?? fixCountry?.countryCode ?? DEFAULT_COUNTRY_CODE;

@@ -24,10 +24,10 @@ export function DeleteSightingSheet({ sighting, onDeleted, onCancel }: DeleteSig
     setIsDeleting(true);
     setFailureMessage(null);
     const result = await dispatch(deleteSighting(sighting.id));
-    setIsDeleting(false);
     if (result.status === 'deleted') {
       onDeleted();
     } else {
+      setIsDeleting(false);
       setFailureMessage(result.message);
     }
   }

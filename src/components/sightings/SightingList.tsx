@@ -1,9 +1,8 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { SavedSighting } from '../../navigation/routes';
-import type { ListItem } from '../../sightings/listItems';
+import { formatMonthHeading } from '../../sightings/formatDates';
+import { isMonthHeading, type ListItem } from '../../sightings/listItems';
 import type { Sighting } from '../../sightings/schema';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
@@ -22,8 +21,6 @@ interface SightingListProps {
   paddingBottom: number;
   /** The list returns to its top when this changes. */
   filterSpeciesId?: string | null;
-  /** The list scrolls to each new value and highlights its row. */
-  savedSighting?: SavedSighting | null;
 }
 
 /** Sightings under month headings. A tap edits one, and a swipe offers to delete it. */
@@ -33,7 +30,6 @@ export function SightingList({
   emptyState,
   paddingBottom,
   filterSpeciesId,
-  savedSighting = null,
 }: SightingListProps): ReactElement {
   const openEditor = useOpenEditor();
   const paddingHorizontal = useColumnMargin();
@@ -42,39 +38,33 @@ export function SightingList({
   const [isLoaded, setIsLoaded] = useState(false);
   const listRef = useScrollToTopOnChange<ListItem>(filterSpeciesId);
   useScrollToTop(listRef);
-  const highlightedId = useRevealSighting(listRef, items, isLoaded ? savedSighting : null);
+  useRevealSighting(listRef, items, isLoaded);
 
-  const openSighting = useCallback(
-    (sightingId: string) => {
-      setSwipedId(null);
-      openEditor(sightingId);
-    },
-    [openEditor],
-  );
+  function openSighting(sightingId: string): void {
+    setSwipedId(null);
+    openEditor(sightingId);
+  }
 
-  const askToDelete = useCallback((sighting: Sighting) => {
+  function askToDelete(sighting: Sighting): void {
     setSwipedId(null);
     setSightingToDelete(sighting);
-  }, []);
+  }
 
-  const renderItem: ListRenderItem<ListItem> = useCallback(
-    ({ item }) =>
-      item.type === 'heading' ? (
-        <AppText role="heading" variant="overline" color="textSecondary" style={styles.month}>
-          {item.title}
-        </AppText>
-      ) : (
-        <SightingRow
-          sighting={item.sighting}
-          isHighlighted={item.key === highlightedId}
-          isSwiped={item.key === swipedId}
-          onPress={openSighting}
-          onDelete={askToDelete}
-          onSwipe={setSwipedId}
-        />
-      ),
-    [highlightedId, swipedId, openSighting, askToDelete],
-  );
+  function renderItem({ item }: { item: ListItem }): ReactElement {
+    return isMonthHeading(item) ? (
+      <AppText role="heading" variant="overline" color="textSecondary" style={styles.month}>
+        {formatMonthHeading(item)}
+      </AppText>
+    ) : (
+      <SightingRow
+        sighting={item}
+        isSwiped={item.id === swipedId}
+        onPress={openSighting}
+        onDelete={askToDelete}
+        onSwipe={setSwipedId}
+      />
+    );
+  }
 
   return (
     <>
@@ -103,11 +93,11 @@ export function SightingList({
 }
 
 function getItemKey(item: ListItem): string {
-  return item.key;
+  return isMonthHeading(item) ? `month ${item}` : item.id;
 }
 
 function getItemType(item: ListItem): string {
-  return item.type;
+  return isMonthHeading(item) ? 'heading' : 'sighting';
 }
 
 const styles = StyleSheet.create({

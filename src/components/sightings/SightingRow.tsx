@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { appendPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import { formatDayAndTime } from '../../sightings/formatDates';
 import type { Sighting } from '../../sightings/schema';
+import { useAppSelector } from '../../store/hooks';
+import { selectHighlightedSighting } from '../../store/listViewSlice';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { RADIUS, SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
+import { SpeciesSummary, useSummaryLayout } from '../SpeciesSummary';
 import { Touchable } from '../Touchable';
-import { SpeciesSummary } from './SpeciesSummary';
 import { SwipeToReveal } from './SwipeToReveal';
 import { useDescribeSpecies } from './useDescribeSpecies';
 
@@ -18,7 +20,6 @@ const LARGE_TEXT_ACTION_WIDTH = 128;
 
 interface SightingRowProps {
   sighting: Sighting;
-  isHighlighted: boolean;
   isSwiped: boolean;
   onPress(sightingId: string): void;
   onDelete(sighting: Sighting): void;
@@ -26,16 +27,11 @@ interface SightingRowProps {
   onSwipe(sightingId: string | null): void;
 }
 
-export function SightingRow({
-  sighting,
-  isHighlighted,
-  isSwiped,
-  onPress,
-  onDelete,
-  onSwipe,
-}: SightingRowProps): ReactElement {
+export function SightingRow({ sighting, isSwiped, onPress, onDelete, onSwipe }: SightingRowProps): ReactElement {
   const styles = useStyles();
   const { isLargeText } = useTheme();
+  const summaryLayout = useSummaryLayout();
+  const isHighlighted = useAppSelector(state => selectHighlightedSighting(state) === sighting);
   const { species, displayName } = useDescribeSpecies()(sighting);
   const title = formatSightingTitle(displayName, sighting.count);
   const dateAndPlace = appendPlace(formatDayAndTime(sighting.observedAt), sighting);
@@ -62,7 +58,7 @@ export function SightingRow({
         onAccessibilityAction={() => onDelete(sighting)}
         // The release that ends a swipe is not a press.
         onPress={isSwiped ? undefined : () => onPress(sighting.id)}
-        style={[styles.row, isHighlighted && styles.highlighted]}
+        style={[summaryLayout, styles.row, isHighlighted && styles.highlighted]}
       >
         <SpeciesSummary species={species} title={title}>
           <AppText variant="small" color="textSecondary">
@@ -80,13 +76,7 @@ export function SightingRow({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: {
-    flexDirection: 'row',
-    marginHorizontal: SPACING.sm,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: 6,
-    borderRadius: 20,
-  },
+  row: { marginHorizontal: SPACING.sm, paddingHorizontal: SPACING.sm, borderRadius: 20 },
   highlighted: { backgroundColor: colors.primaryContainer },
   deleteButton: {
     flex: 1,

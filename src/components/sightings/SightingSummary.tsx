@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { formatDateAndPlace, formatSightingTitle } from '../../sightings/describeSighting';
 import type { Sighting } from '../../sightings/schema';
 import { AppText } from '../AppText';
-import { COMPACT_THUMBNAIL_WIDTH, SpeciesSummary } from './SpeciesSummary';
+import { SpeciesSummary, useSummaryLayout } from '../SpeciesSummary';
+import { COMPACT_THUMBNAIL_WIDTH } from '../Thumbnail';
 import { useDescribeSpecies } from './useDescribeSpecies';
 
 /** A compact description of a sighting, which is not a control. */
 export function SightingSummary({ sighting }: { sighting: Sighting }): ReactElement {
   const { species, displayName } = useDescribeSpecies()(sighting);
+  const summaryLayout = useSummaryLayout();
   return (
-    <View accessible style={styles.row}>
+    <View accessible style={summaryLayout}>
       <SpeciesSummary
         species={species}
         title={formatSightingTitle(displayName, sighting.count)}
@@ -23,7 +25,3 @@ export function SightingSummary({ sighting }: { sighting: Sighting }): ReactElem
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row' },
-});

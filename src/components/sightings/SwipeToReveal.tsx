@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { clamp, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 
 const ACTIVATION_DISTANCE = 10;
@@ -34,6 +35,8 @@ export function SwipeToReveal({
 }: SwipeToRevealProps): ReactElement {
   const styles = useStyles();
   const offset = useSharedValue(0);
+  // Stable, so that recycling the row does not reconfigure its gesture.
+  const reportOpenChange = useLatestCallback(onOpenChange);
 
   useEffect(() => {
     if (isOpen) {
@@ -46,7 +49,7 @@ export function SwipeToReveal({
     failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
     onActivate: () => {
       'worklet';
-      scheduleOnRN(onOpenChange, true);
+      scheduleOnRN(reportOpenChange, true);
     },
     onUpdate: ({ changeX }) => {
       'worklet';
@@ -56,7 +59,7 @@ export function SwipeToReveal({
       'worklet';
       const staysOpen = offset.get() + velocityX * FLING_DURATION_SECONDS < -actionWidth / 2;
       offset.set(withTiming(staysOpen ? -actionWidth : 0, { duration: SETTLE_DURATION_MS }));
-      scheduleOnRN(onOpenChange, staysOpen);
+      scheduleOnRN(reportOpenChange, staysOpen);
     },
   });
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));

@@ -1,4 +1,3 @@
-import { useCallback } from 'react';
 import type { SpeciesReference } from '../../sightings/schema';
 import { describeSightingSpecies, type SightingSpecies } from '../../sightings/sightingSpecies';
 import { useGuide } from '../GuideProvider';
@@ -6,8 +5,5 @@ import { useGuide } from '../GuideProvider';
 /** Returns a function that describes a sighting's species in this edition. */
 export function useDescribeSpecies(): (reference: SpeciesReference) => SightingSpecies {
   const { catalog, editionName } = useGuide();
-  return useCallback(
-    reference => describeSightingSpecies(reference, catalog.species, editionName),
-    [catalog, editionName],
-  );
+  return reference => describeSightingSpecies(reference, catalog.species, editionName);
 }

@@ -34,7 +34,7 @@ export function AttributeRow({ label, pair, isDifferent, isLongText, renderValue
       </View>
       <View style={[styles.values, !isStacked && styles.sideBySide]}>
         {pair.map((species, index) => (
-          <View key={index} style={[styles.value, !isStacked && styles.column]}>
+          <View key={species.id} style={[styles.value, !isStacked && styles.column]}>
             {isStacked && <AppText variant="speciesName">{species.commonName}</AppText>}
             {renderValue(species, index)}
           </View>

@@ -14,7 +14,7 @@ export function NameRow({ speciesA, speciesB }: SlotContents): ReactElement {
   return (
     <View testID="compared-names" style={[styles.row, !isLargeText && styles.sideBySide]}>
       {[speciesA, speciesB].map((species, index) => (
-        <View key={index} style={[styles.species, !isLargeText && styles.column]}>
+        <View key={species?.id ?? index} style={[styles.species, !isLargeText && styles.column]}>
           {species && (
             <>
               <AppText variant="speciesName">{species.commonName}</AppText>

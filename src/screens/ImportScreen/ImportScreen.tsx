@@ -9,18 +9,22 @@ import { ScreenFooter } from '../../components/ScreenFooter';
 import { StackHeader } from '../../components/StackHeader';
 import type { StackScreenProps } from '../../navigation/routes';
 import { formatCount } from '../../sightings/formatCount';
+import { useAppDispatch } from '../../store/hooks';
+import { setSpeciesFilter } from '../../store/listViewSlice';
 import { CONTENT_COLUMN, SPACING } from '../../theme/metrics';
 import { ImportStatus } from './ImportStatus';
 import { PlanList } from './PlanList';
 import { useCsvImport } from './useCsvImport';
 
 export function ImportScreen({ navigation }: StackScreenProps<'Import'>): ReactElement {
+  const dispatch = useAppDispatch();
   const { state, pickFile, confirm } = useCsvImport();
   // During the write the screen stays, so that its outcome is seen.
   usePreventRemove(state.status === 'planned' && state.isWriting === true, noop);
 
   function showWholeList(): void {
-    navigation.popTo('Tabs', { screen: 'MyList', params: { filterSpeciesId: null } });
+    dispatch(setSpeciesFilter(null));
+    navigation.goBack();
   }
 
   function renderActions(): ReactElement {

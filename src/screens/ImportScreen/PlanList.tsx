@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
@@ -71,16 +71,12 @@ function renderPlanItem({ item }: { item: PlanItem }): ReactElement {
         </Card>
       );
     case 'sighting':
-      return (
-        <View style={styles.sighting}>
-          <SightingSummary sighting={item.sighting} />
-        </View>
-      );
+      return <SightingSummary sighting={item.sighting} />;
   }
 }
 
 export function PlanList({ fileName, plan }: { fileName: string; plan: ImportPlan }): ReactElement {
-  const items = useMemo(() => createPlanItems(plan), [plan]);
+  const items = createPlanItems(plan);
   const paddingHorizontal = useColumnMargin() + SPACING.lg;
   return (
     <RowList
@@ -97,5 +93,4 @@ export function PlanList({ fileName, plan }: { fileName: string; plan: ImportPla
 const styles = StyleSheet.create({
   heading: { paddingTop: SPACING.xl, paddingBottom: SPACING.sm },
   card: { gap: SPACING.xs, marginBottom: SPACING.sm, padding: SPACING.md },
-  sighting: { paddingVertical: 6 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Notice } from '../../components/Notice';
 import { useStackNavigation } from '../../navigation/routes';
 import { formatDate } from '../../sightings/formatDates';
@@ -7,7 +8,7 @@ import { createDeviceTimestamp } from '../../sightings/timestamps';
 import { useAppSelector } from '../../store/hooks';
 import { selectSettings } from '../../store/settingsSlice';
 import { selectIsExportReminderDue, selectSightings } from '../../store/sightingsSelectors';
-import type { CsvExport } from './useCsvExport';
+import { useCsvExport } from './useCsvExport';
 
 export const BANNER_MESSAGE = 'This list lives only on this device. Export it regularly';
 
@@ -18,9 +19,10 @@ function formatBannerMessage(lastExportAt: string | null): string {
 }
 
 /** The permanent banner, the outcome of an export, and the export reminder. */
-export function BackupNotices({ csvExport: { state, start, dismiss } }: { csvExport: CsvExport }): ReactElement {
+export function BackupNotices(): ReactElement {
+  const { state, start, confirmSent, dismiss } = useCsvExport();
   const navigation = useStackNavigation();
-  const isEmpty = useAppSelector(selectSightings).length === 0;
+  const isEmpty = useAppSelector(rootState => selectSightings(rootState).length === 0);
   const isReminderDue = useAppSelector(selectIsExportReminderDue);
   const { lastExportAt } = useAppSelector(selectSettings);
   const isBusy = state.status === 'busy';
@@ -56,6 +58,16 @@ export function BackupNotices({ csvExport: { state, start, dismiss } }: { csvExp
         />
       )}
       {state.status === 'failed' && <Notice tone="danger" isAlert title={state.message} actions={dismissButton} />}
+      {state.status === 'unknown' && (
+        <ConfirmSheet
+          title="Did the file go out?"
+          message="Nyoka can't tell whether you sent or saved it."
+          confirmLabel="Yes, it went out"
+          cancelLabel="No, not yet"
+          onConfirm={() => confirmSent(state.exportedAt)}
+          onCancel={dismiss}
+        />
+      )}
       {isReminderDue && (
         <Notice
           tone="warning"

@@ -4,17 +4,17 @@ import { BusyState } from '../../components/BusyState';
 import { EmptyState } from '../../components/EmptyState';
 import { SightingList } from '../../components/sightings/SightingList';
 import { useAppSelector } from '../../store/hooks';
+import { selectFilterSpeciesId } from '../../store/listViewSlice';
 import { selectListItems, selectLoadFailureMessage, selectLoadStatus } from '../../store/sightingsSelectors';
 import { SPACING } from '../../theme/metrics';
 import { ADD_BUTTON_CLEARANCE } from './AddButton';
 import { BackupNotices } from './BackupNotices';
 import { CounterCard } from './CounterCard';
 import { LoadFailureNotice } from './LoadFailureNotice';
-import type { CsvExport } from './useCsvExport';
-import type { ListView } from './useListView';
 
-export function ListContent({ view, csvExport }: { view: ListView; csvExport: CsvExport }): ReactElement {
-  const items = useAppSelector(state => selectListItems(state, view.filterSpeciesId));
+export function ListContent(): ReactElement {
+  const filterSpeciesId = useAppSelector(selectFilterSpeciesId);
+  const items = useAppSelector(state => selectListItems(state, filterSpeciesId));
   const isReady = useAppSelector(selectLoadStatus) === 'ready';
   const failureMessage = useAppSelector(selectLoadFailureMessage);
 
@@ -28,15 +28,14 @@ export function ListContent({ view, csvExport }: { view: ListView; csvExport: Cs
   return (
     <SightingList
       items={items}
-      filterSpeciesId={view.filterSpeciesId}
-      savedSighting={view.savedSighting}
+      filterSpeciesId={filterSpeciesId}
       paddingBottom={ADD_BUTTON_CLEARANCE}
       emptyState={failureMessage === null ? emptyState : null}
       header={
         <View style={styles.header}>
           {isReady && <CounterCard />}
           {failureMessage !== null && <LoadFailureNotice message={failureMessage} />}
-          <BackupNotices csvExport={csvExport} />
+          <BackupNotices />
         </View>
       }
     />

@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
-import { useCallback, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RegionMap } from '../../components/RegionMap';
 import { useOpenEditor } from '../../components/sightings/useOpenEditor';
@@ -11,6 +11,7 @@ import { clusterSightings, type ClusteredSightings, type SightingCluster } from 
 import { formatCount, formatNumber } from '../../sightings/formatCount';
 import { MAP_ASPECT_RATIO } from '../../species/mapProjection';
 import { useAppSelector } from '../../store/hooks';
+import { selectFilterSpeciesId } from '../../store/listViewSlice';
 import { selectFilteredSightings, selectLoadFailureMessage } from '../../store/sightingsSelectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
@@ -33,33 +34,30 @@ function describeOmissions({ noCoordinatesCount, offMapCount }: ClusteredSightin
     : 'Pinch to zoom. Tap a marker for its sightings.';
 }
 
-export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | null }): ReactElement {
+export function SightingsMap(): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const openEditor = useOpenEditor();
-  const sightings = useAppSelector(state => selectFilteredSightings(state, filterSpeciesId));
+  const sightings = useAppSelector(state => selectFilteredSightings(state, selectFilterSpeciesId(state)));
   const failureMessage = useAppSelector(selectLoadFailureMessage);
   const [gestureScale, setGestureScale] = useState(1);
   const mapScale = useDeferredValue(gestureScale);
   const [mapWidth, setMapWidth] = useState(0);
   const minDistance =
     MIN_TARGET_SIZE / clamp(mapWidth, MIN_TARGET_SIZE, MAX_CLUSTERING_WIDTH) / Math.min(mapScale, MAX_CLUSTERING_SCALE);
-  const clustered = useMemo(() => clusterSightings(sightings, minDistance), [sightings, minDistance]);
+  const clustered = clusterSightings(sightings, minDistance);
   const mappedCount = sightings.length - clustered.noCoordinatesCount - clustered.offMapCount;
 
-  const openCluster = useCallback(
-    (cluster: SightingCluster) => {
-      if (cluster.sightings.length === 1) {
-        openEditor(cluster.sightings[0].id);
-      } else {
-        navigation.navigate('MarkerSightings', { sightingIds: cluster.sightings.map(({ id }) => id) });
-      }
-    },
-    [navigation, openEditor],
-  );
+  function openCluster(cluster: SightingCluster): void {
+    if (cluster.sightings.length === 1) {
+      openEditor(cluster.sightings[0].id);
+    } else {
+      navigation.navigate('MarkerSightings', { sightingIds: cluster.sightings.map(({ id }) => id) });
+    }
+  }
 
   return (
-    <>
+    <View style={styles.cover}>
       <View
         testID="sightings-map"
         onLayout={({ nativeEvent }) => setMapWidth(fitContent(nativeEvent.layout, MAP_ASPECT_RATIO).width)}
@@ -94,11 +92,12 @@ export function SightingsMap({ filterSpeciesId }: { filterSpeciesId: string | nu
           )}
         </ScrollView>
       </View>
-    </>
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
   frame: {
     flex: 1,
     overflow: 'hidden',

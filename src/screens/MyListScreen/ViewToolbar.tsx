@@ -5,11 +5,11 @@ import { SegmentedControl, type Segment } from '../../components/SegmentedContro
 import { useDescribeSpecies } from '../../components/sightings/useDescribeSpecies';
 import { useColumnMargin } from '../../components/useColumnMargin';
 import { useStackNavigation } from '../../navigation/routes';
-import { useAppSelector } from '../../store/hooks';
+import { useAppDispatch, useAppSelector } from '../../store/hooks';
+import { selectFilterSpeciesId, selectViewMode, setViewMode, type ViewMode } from '../../store/listViewSlice';
 import { selectLastSighting } from '../../store/sightingsSelectors';
 import { SPACING } from '../../theme/metrics';
 import { useTheme } from '../../theme/ThemeProvider';
-import type { ListView, ViewMode } from './useListView';
 
 const MODE_SEGMENTS: Segment<ViewMode>[] = [
   { value: 'list', label: 'List', icon: 'list' },
@@ -18,7 +18,10 @@ const MODE_SEGMENTS: Segment<ViewMode>[] = [
 /** With large text, the icons would push the filter off the screen. */
 const TEXT_ONLY_SEGMENTS = MODE_SEGMENTS.map(({ value, label }) => ({ value, label }));
 
-export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view: ListView }): ReactElement {
+export function ViewToolbar(): ReactElement {
+  const dispatch = useAppDispatch();
+  const mode = useAppSelector(selectViewMode);
+  const filterSpeciesId = useAppSelector(selectFilterSpeciesId);
   const navigation = useStackNavigation();
   const describeSpecies = useDescribeSpecies();
   const { isLargeText } = useTheme();
@@ -38,7 +41,7 @@ export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view
           label="View"
           segments={isLargeText ? TEXT_ONLY_SEGMENTS : MODE_SEGMENTS}
           selectedValue={mode}
-          onSelect={setMode}
+          onSelect={selectedMode => dispatch(setViewMode(selectedMode))}
         />
         <Chip
           role="button"
@@ -46,7 +49,7 @@ export function ViewToolbar({ view: { mode, filterSpeciesId, setMode } }: { view
           accessibilityLabel={`Filter: ${filterLabel}`}
           trailingIcon="chevron-down"
           isSelected={filterSpeciesId !== null}
-          onPress={() => navigation.navigate('SightingFilter', { speciesId: filterSpeciesId })}
+          onPress={() => navigation.navigate('SightingFilter')}
         />
       </ScrollView>
     </View>

@@ -4,7 +4,7 @@ import { useAppDispatch } from '../../store/hooks';
 
 type ExportState = { status: 'idle' } | { status: 'busy' } | ExportResult;
 
-export interface CsvExport {
+interface CsvExport {
   state: ExportState;
   start(): Promise<void>;
   /** Records the export that ended as `unknown`. */

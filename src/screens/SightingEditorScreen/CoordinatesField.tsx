@@ -37,7 +37,9 @@ const AXES = [
 /** iOS's numeric pads have no minus key. Android's `numeric` pad asks for a sign and a decimal separator. */
 const KEYBOARD_TYPE = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
-export function CoordinatesField({ form: { values, errors, updateValues } }: { form: SightingForm }): ReactElement {
+type CoordinatesFieldProps = Pick<SightingForm, 'values' | 'errors' | 'updateValues'>;
+
+export function CoordinatesField({ values, errors, updateValues }: CoordinatesFieldProps): ReactElement {
   const dispatch = useAppDispatch();
   const { openSettings } = useServices();
   const { isLargeText } = useTheme();

@@ -17,16 +17,17 @@ const LABELS = { date: 'Date', time: 'Time' };
 const ICONS = { date: 'calendar', time: 'clock' } as const;
 
 interface DateTimeFieldProps {
-  values: Record<Mode, string>;
+  date: string;
+  time: string;
   error: string | undefined;
   onChange(mode: Mode, value: string): void;
 }
 
-export function DateTimeField({ values, error, onChange }: DateTimeFieldProps): ReactElement {
+export function DateTimeField({ date, time, error, onChange }: DateTimeFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
   const { DateTimePicker } = useServices();
   const [openMode, setOpenMode] = useState<Mode | null>(null);
-  const texts = { date: formatDate(values.date), time: values.time };
+  const texts = { date: formatDate(date), time };
 
   function togglePicker(mode: Mode): void {
     Keyboard.dismiss();
@@ -60,7 +61,7 @@ export function DateTimeField({ values, error, onChange }: DateTimeFieldProps): 
         <DateTimePicker
           key={openMode}
           mode={openMode}
-          value={values[openMode]}
+          value={openMode === 'date' ? date : time}
           accessibilityLabel={LABELS[openMode]}
           onChange={value => onChange(openMode, value)}
           onClose={() => setOpenMode(null)}

@@ -24,12 +24,12 @@ interface FormFieldsProps {
 }
 
 export function FormFields({ form, storedSighting, footerHeight }: FormFieldsProps): ReactElement {
-  const { values, errors, saveState } = form;
+  const { values, errors, saveState, updateValues } = form;
   const { scrollRef, contentRef, getFieldRef } = useRevealErrors(saveState);
   const loadFailureMessage = useAppSelector(selectLoadFailureMessage);
 
   function setText(fieldName: 'date' | 'time' | 'placeText' | 'countText' | 'notes', text: string): void {
-    form.updateValues(currentValues => ({ ...currentValues, [fieldName]: text }));
+    updateValues(currentValues => ({ ...currentValues, [fieldName]: text }));
   }
 
   return (
@@ -47,7 +47,7 @@ export function FormFields({ form, storedSighting, footerHeight }: FormFieldsPro
           <SpeciesField speciesId={values.speciesId} storedSighting={storedSighting} error={errors.speciesId} />
         </View>
         <View ref={getFieldRef('observedAt')}>
-          <DateTimeField values={values} error={errors.observedAt} onChange={setText} />
+          <DateTimeField date={values.date} time={values.time} error={errors.observedAt} onChange={setText} />
         </View>
         <View ref={getFieldRef('placeText')}>
           <TextField
@@ -61,7 +61,7 @@ export function FormFields({ form, storedSighting, footerHeight }: FormFieldsPro
         </View>
         <Deferred>
           <View ref={getFieldRef('latitudeText', 'longitudeText')}>
-            <CoordinatesField form={form} />
+            <CoordinatesField values={values} errors={errors} updateValues={updateValues} />
           </View>
           <View ref={getFieldRef('countText')}>
             <CountField

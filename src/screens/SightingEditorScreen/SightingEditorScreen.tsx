@@ -1,10 +1,11 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { Screen } from '../../components/Screen';
 import { DeleteSightingSheet } from '../../components/sightings/DeleteSightingSheet';
 import { StackHeader } from '../../components/StackHeader';
+import { useShowTab } from '../../components/useShowTab';
 import type { StackScreenProps } from '../../navigation/routes';
 import { useAppSelector } from '../../store/hooks';
 import { selectSightingById } from '../../store/sightingsSelectors';
@@ -16,31 +17,37 @@ import { useSightingForm } from './useSightingForm';
 export function SightingEditorScreen({ navigation, route }: StackScreenProps<'SightingEditor'>): ReactElement {
   // Kept as it was on opening, so that the screen stays intact while it closes after a delete.
   const [storedSighting] = useState(useAppSelector(state => selectSightingById(state, route.params.sightingId)));
-  const form = useSightingForm(storedSighting, route.params.speciesId);
-  const { saveState } = form;
-  const [deleteStatus, setDeleteStatus] = useState<'idle' | 'asking' | 'deleted'>('idle');
+  const showTab = useShowTab();
+  const [isAskingToDelete, setIsAskingToDelete] = useState(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const [footerHeight, setFooterHeight] = useState(0);
+  /** Set once the sighting is saved or deleted, when leaving can lose nothing. */
+  const isFinishedRef = useRef(false);
 
+  function closeAfterSave(): void {
+    isFinishedRef.current = true;
+    showTab('MyList');
+  }
+
+  function closeAfterDelete(): void {
+    isFinishedRef.current = true;
+    setIsAskingToDelete(false);
+    navigation.goBack();
+  }
+
+  const form = useSightingForm(storedSighting, route.params.speciesId, closeAfterSave);
+  const { saveState } = form;
   const isSaving = saveState.status === 'saving';
-  const isFinished = saveState.status === 'saved' || deleteStatus === 'deleted';
+
   // During the write the editor stays, so that a failure is seen.
-  usePreventRemove(!isFinished && (form.hasChanges || isSaving), ({ data }) => {
-    if (!isSaving) {
+  usePreventRemove(form.hasChanges || isSaving, ({ data }) => {
+    if (isFinishedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (!isSaving) {
       Keyboard.dismiss();
       setBlockedAction(data.action);
     }
   });
-
-  // In an effect, because `usePreventRemove` lifts its block only after a render.
-  useEffect(() => {
-    if (saveState.status === 'saved') {
-      const { id, speciesId } = saveState.sighting;
-      navigation.popTo('Tabs', { screen: 'MyList', params: { savedSighting: { id, speciesId } } });
-    } else if (deleteStatus === 'deleted') {
-      navigation.goBack();
-    }
-  }, [navigation, saveState, deleteStatus]);
 
   function saveForm(): void {
     Keyboard.dismiss();
@@ -49,7 +56,7 @@ export function SightingEditorScreen({ navigation, route }: StackScreenProps<'Si
 
   function askToDelete(): void {
     Keyboard.dismiss();
-    setDeleteStatus('asking');
+    setIsAskingToDelete(true);
   }
 
   function discardChanges(action: NavigationAction): void {
@@ -68,11 +75,11 @@ export function SightingEditorScreen({ navigation, route }: StackScreenProps<'Si
         onHeightChange={setFooterHeight}
       />
       {saveState.status === 'outsideRegion' && <OutsideRegionSheet warning={saveState} form={form} />}
-      {storedSighting && deleteStatus === 'asking' && (
+      {storedSighting && isAskingToDelete && (
         <DeleteSightingSheet
           sighting={storedSighting}
-          onDeleted={() => setDeleteStatus('deleted')}
-          onCancel={() => setDeleteStatus('idle')}
+          onDeleted={closeAfterDelete}
+          onCancel={() => setIsAskingToDelete(false)}
         />
       )}
       {blockedAction && (

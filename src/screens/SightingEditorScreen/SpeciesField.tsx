@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DangerBadge } from '../../components/DangerBadge';
 import { useGuide } from '../../components/GuideProvider';
 import { Icon } from '../../components/Icon';
-import { SpeciesSummary } from '../../components/sightings/SpeciesSummary';
 import { useDescribeSpecies } from '../../components/sightings/useDescribeSpecies';
+import { SpeciesSummary, useSummaryLayout } from '../../components/SpeciesSummary';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import type { Sighting } from '../../sightings/schema';
@@ -24,6 +24,7 @@ interface SpeciesFieldProps {
 
 export function SpeciesField({ speciesId, storedSighting, error }: SpeciesFieldProps): ReactElement {
   const fieldStyles = useFieldStyles();
+  const summaryLayout = useSummaryLayout();
   const navigation = useStackNavigation();
   const describeSpecies = useDescribeSpecies();
   const { findSpecies } = useGuide();
@@ -47,17 +48,19 @@ export function SpeciesField({ speciesId, storedSighting, error }: SpeciesFieldP
         onPress={openPicker}
         style={[fieldStyles.box, styles.button, error !== undefined && fieldStyles.invalid]}
       >
-        <SpeciesSummary
-          species={species ?? null}
-          title={title}
-          thumbnailWidth={96}
-          placeholderIcon={reference ? undefined : 'search'}
-        >
-          <AppText variant={reference ? 'scientificName' : 'small'} color="textSecondary">
-            {subtitle}
-          </AppText>
-          {species && <DangerBadge level={species.dangerLevel} />}
-        </SpeciesSummary>
+        <View style={[summaryLayout, styles.summary]}>
+          <SpeciesSummary
+            species={species ?? null}
+            title={title}
+            thumbnailWidth={96}
+            placeholderIcon={reference ? undefined : 'search'}
+          >
+            <AppText variant={reference ? 'scientificName' : 'small'} color="textSecondary" style={styles.subtitle}>
+              {subtitle}
+            </AppText>
+            {species && <DangerBadge level={species.dangerLevel} />}
+          </SpeciesSummary>
+        </View>
         <Icon name="chevron-right" color="textSecondary" />
       </Touchable>
     </Field>
@@ -66,4 +69,6 @@ export function SpeciesField({ speciesId, storedSighting, error }: SpeciesFieldP
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs, paddingHorizontal: SPACING.sm },
+  summary: { flex: 1, paddingVertical: 0 },
+  subtitle: { marginBottom: 2 },
 });

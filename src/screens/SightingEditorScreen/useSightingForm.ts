@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import {
   createEditFormValues,
   createNewFormValues,
@@ -10,7 +10,9 @@ import type { FormErrors } from '../../sightings/validateForm';
 import { useAppDispatch } from '../../store/hooks';
 import { saveSighting, validateSighting, type SaveResult } from '../../store/sightingThunks';
 
-export type SaveState = { status: 'idle' } | { status: 'saving' } | SaveResult;
+export type SaveState = { status: 'idle' } | { status: 'saving' } | Exclude<SaveResult, { status: 'saved' }>;
+
+const NO_ERRORS: FormErrors = {};
 
 export interface SightingForm {
   values: SightingFormValues;
@@ -24,10 +26,14 @@ export interface SightingForm {
   resetSaveState(): void;
 }
 
-/** `chosenSpeciesId` comes from the species page or the picker, and replaces the stored species. */
+/**
+ * `chosenSpeciesId` comes from the species page or the picker, and replaces the stored species. `onSaved` must close
+ * the form, which stays locked after a successful save.
+ */
 export function useSightingForm(
   storedSighting: Sighting | undefined,
   chosenSpeciesId: string | undefined,
+  onSaved: () => void,
 ): SightingForm {
   const dispatch = useAppDispatch();
   const [initialValues] = useState(() =>
@@ -39,10 +45,7 @@ export function useSightingForm(
   /** Also covers the taps that arrive before the button has rendered as busy. */
   const isSaveLockedRef = useRef(false);
 
-  const values = useMemo(
-    () => ({ ...editedValues, speciesId: chosenSpeciesId ?? editedValues.speciesId }),
-    [editedValues, chosenSpeciesId],
-  );
+  const values = { ...editedValues, speciesId: chosenSpeciesId ?? editedValues.speciesId };
   const formResult = areErrorsShown ? dispatch(validateSighting(values)) : null;
 
   async function save(
@@ -56,14 +59,18 @@ export function useSightingForm(
     setEditedValues(valuesToSave);
     setSaveState({ status: 'saving' });
     const result = await dispatch(saveSighting(valuesToSave, options));
-    isSaveLockedRef.current = result.status === 'saved';
+    if (result.status === 'saved') {
+      onSaved();
+      return;
+    }
+    isSaveLockedRef.current = false;
     setAreErrorsShown(result.status === 'invalid');
     setSaveState(result);
   }
 
   return {
     values,
-    errors: formResult?.status === 'invalid' ? formResult.errors : {},
+    errors: formResult?.status === 'invalid' ? formResult.errors : NO_ERRORS,
     hasChanges: hasFormChanges(values, initialValues),
     saveState,
     updateValues: setEditedValues,

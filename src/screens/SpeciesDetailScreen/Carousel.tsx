@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText';
@@ -21,7 +21,7 @@ export function Carousel({ species }: { species: Species }): ReactElement {
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const { getPhotos } = useGuide();
-  const photos = useMemo(() => getPhotos(species), [getPhotos, species]);
+  const photos = getPhotos(species);
   const [index, setIndex] = useState(0);
   const width = useSafeWidth();
   const height = Math.min(width / IMAGE_ASPECT_RATIO, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);

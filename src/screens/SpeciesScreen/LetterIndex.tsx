@@ -24,6 +24,8 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
   const letterHeight = (measuredHeight ?? maxHeight) / letters.length;
   // A short strip shows only every second or third letter.
   const letterStride = Math.ceil(MIN_LEGIBLE_LETTER_HEIGHT / letterHeight);
+  const shownLetters = letters.filter((_, index) => index % letterStride === 0);
+  const lineHeight = Math.floor((letterHeight * letters.length) / shownLetters.length);
 
   function selectIndex(index: number): void {
     const clampedIndex = clamp(index, 0, letters.length - 1);
@@ -69,13 +71,9 @@ export function LetterIndex({ letters, onSelect }: LetterIndexProps): ReactEleme
         onResponderTerminate={() => setIsDragging(false)}
         style={[styles.strip, { maxHeight }]}
       >
-        {letters
-          .filter((_, index) => index % letterStride === 0)
-          .map(letter => (
-            <AppText key={letter} variant="label" color="primary" allowFontScaling={false} style={styles.letter}>
-              {letter}
-            </AppText>
-          ))}
+        <AppText variant="label" color="primary" allowFontScaling={false} style={[styles.letters, { lineHeight }]}>
+          {shownLetters.join('\n')}
+        </AppText>
       </View>
       {isDragging && (
         <View style={styles.bubble}>
@@ -97,16 +95,16 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
-  // `box-only` makes `locationY` relative to the strip, not to the letter under the finger.
+  // `box-only` makes `locationY` relative to the strip, not to the text under the finger.
   strip: {
     flex: 1,
     width: MIN_TARGET_SIZE,
     alignItems: 'flex-end',
-    justifyContent: 'space-around',
+    justifyContent: 'center',
     pointerEvents: 'box-only',
     userSelect: 'none',
   },
-  letter: { width: 24, fontSize: 11, lineHeight: MIN_LEGIBLE_LETTER_HEIGHT, textAlign: 'center' },
+  letters: { width: 24, fontSize: 11, textAlign: 'center' },
   bubble: {
     position: 'absolute',
     right: 64,

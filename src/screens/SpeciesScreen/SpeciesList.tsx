@@ -1,6 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNotice';
@@ -42,17 +41,15 @@ export function SpeciesList({ matches, isAlphabetical }: SpeciesListProps): Reac
   const columnCount = isWide ? 2 : 1;
   const hasIndex = isAlphabetical && matches.length >= MIN_INDEXED_SPECIES_COUNT;
 
-  const renderItem: ListRenderItem<SpeciesListItem> = useCallback(
-    ({ item }) =>
-      isLetterHeading(item) ? (
-        <AppText role="heading" variant="overline" color="textSecondary" style={styles.letter}>
-          {item.letter}
-        </AppText>
-      ) : (
-        <SpeciesRow species={item.species} note={getSearchNote(item)} onPress={openSpecies} />
-      ),
-    [openSpecies],
-  );
+  function renderItem({ item }: { item: SpeciesListItem }): ReactElement {
+    return isLetterHeading(item) ? (
+      <AppText role="heading" variant="overline" color="textSecondary" style={styles.letter}>
+        {item.letter}
+      </AppText>
+    ) : (
+      <SpeciesRow species={item.species} note={getSearchNote(item)} onPress={openSpecies} />
+    );
+  }
 
   function scrollToLetter(letter: string): void {
     const index = items.findIndex(item => isLetterHeading(item) && item.letter === letter);
