@@ -1,24 +1,26 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { Keyboard } from 'react-native';
+import type { ReactElement } from 'react';
+import { FlatList, Keyboard, useWindowDimensions, type FlatListProps } from 'react-native';
 
-/** About one row beyond each edge. Every mounted row renders again when a search or filter changes the list. */
-const DRAW_DISTANCE = 100;
-/** About a screenful, so that the first paint takes one render and measure pass. */
-const OVERRIDE_PROPS = { initialDrawBatchSize: 7 };
-/** A changed list is a new answer, so it must not stay anchored to an old row. */
-const NO_ANCHORING = { disabled: true };
+/** The least that a screen's status bar and header take. */
+const HEADER_HEIGHT = 100;
+/** In screen heights: the visible one, one above it and one below. */
+const WINDOW_SIZE = 3;
 
-/** A virtualized list of rows with thumbnails. */
-export function RowList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
+interface RowListProps<Item> extends FlatListProps<Item> {
+  /** Decides how many rows the first render holds. */
+  estimatedRowHeight: number;
+}
+
+/** A virtualized list of up to a few hundred rows. It shows its first screenful in one render, without measuring. */
+export function RowList<Item>({ estimatedRowHeight, ...listProps }: RowListProps<Item>): ReactElement {
+  const { height } = useWindowDimensions();
   return (
-    <FlashList
-      drawDistance={DRAW_DISTANCE}
-      overrideProps={OVERRIDE_PROPS}
-      maintainVisibleContentPosition={NO_ANCHORING}
+    <FlatList
+      initialNumToRender={Math.ceil((height - HEADER_HEIGHT) / estimatedRowHeight)}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}
-      {...props}
+      {...listProps}
     />
   );
 }

@@ -10,6 +10,9 @@ import { Icon } from './Icon';
 import { SpeciesSummary, useSummaryLayout } from './SpeciesSummary';
 import { Touchable } from './Touchable';
 
+/** A row grows with a long name or a note, so this is an average. */
+export const ESTIMATED_SPECIES_ROW_HEIGHT = 108;
+
 interface SpeciesRowProps {
   species: Species;
   /** A line under the names, such as why the species is in this list. */

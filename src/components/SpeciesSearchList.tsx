@@ -1,21 +1,29 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Species } from '../species/schema';
-import { matchSpeciesNames } from '../species/searchSpecies';
+import { matchSpeciesNames, type NameMatch } from '../species/searchSpecies';
 import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
 import { EmptyState } from './EmptyState';
 import { useGuide } from './GuideProvider';
 import { RowList } from './RowList';
 import { SearchField } from './SearchField';
 import { getSearchNote, NearSpellingNotice } from './searchFeedback';
-import { SpeciesRow } from './SpeciesRow';
+import { ESTIMATED_SPECIES_ROW_HEIGHT, SpeciesRow } from './SpeciesRow';
 import { useBottomPadding } from './useBottomPadding';
-import { useScrollToTopOnChange } from './useScrollToTopOnChange';
 
 const EMPTY_MESSAGES = {
   full: 'Check the spelling, or try another name.',
   reduced: 'Check the spelling. It may also be a species that only the full edition has.',
 };
+
+/** The whole catalog is searched, so that the name of a species that is not on offer is not taken for a misspelling. */
+function findOfferedMatches(allSpecies: Species[], offeredSpecies: Species[], query: string): NameMatch[] {
+  if (query.trim() === '') {
+    return matchSpeciesNames(offeredSpecies, '');
+  }
+  const offeredSet = new Set(offeredSpecies);
+  return matchSpeciesNames(allSpecies, query).filter(match => offeredSet.has(match.species));
+}
 
 interface SpeciesSearchListProps {
   /** The species on offer, in the order to show before any search. */
@@ -29,27 +37,21 @@ export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSea
   const { catalog, editionName } = useGuide();
   const [query, setQuery] = useState('');
   const bottomPadding = useBottomPadding();
-  const matches = useMemo(() => {
-    if (query.trim() === '') {
-      return matchSpeciesNames(speciesList, '');
-    }
-    // The whole catalog is searched, so that the name of a species that is not on offer is not taken for a misspelling.
-    const offeredSpecies = new Set(speciesList);
-    return matchSpeciesNames(catalog.species, query).filter(match => offeredSpecies.has(match.species));
-  }, [catalog, speciesList, query]);
-  const listRef = useScrollToTopOnChange<(typeof matches)[number]>(matches);
+  const matches = findOfferedMatches(catalog.species, speciesList, query);
 
   return (
     <View style={styles.container}>
       <SearchField query={query} onChangeQuery={setQuery} />
+      <NearSpellingNotice matches={matches} />
       <RowList
-        ref={listRef}
+        // A new query starts a new list, at its top.
+        key={query}
+        estimatedRowHeight={ESTIMATED_SPECIES_ROW_HEIGHT}
         data={matches}
         keyExtractor={match => match.species.id}
         renderItem={({ item }) => (
           <SpeciesRow species={item.species} note={getSearchNote(item) ?? getNote?.(item.species)} onPress={onSelect} />
         )}
-        ListHeaderComponent={<NearSpellingNotice matches={matches} />}
         ListEmptyComponent={
           <EmptyState icon="search-x" title="No species found" message={EMPTY_MESSAGES[editionName]} />
         }

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../components/GuideProvider';
 import { Notice } from '../components/Notice';
@@ -18,10 +18,7 @@ export function ComparePickerScreen({ navigation, route }: StackScreenProps<'Com
   const { unlockedSpecies } = useGuide();
   const otherSpeciesId = useAppSelector(selectSlots)[slot === 'A' ? 'B' : 'A'];
   const [isRefused, setIsRefused] = useState(false);
-  const lookAlikesFirst = useMemo(
-    () => sortBy(unlockedSpecies, species => !isLookAlike(species, otherSpeciesId)),
-    [unlockedSpecies, otherSpeciesId],
-  );
+  const lookAlikesFirst = sortBy(unlockedSpecies, species => !isLookAlike(species, otherSpeciesId));
 
   function selectSpecies(species: Species): void {
     if (species.id === otherSpeciesId) {

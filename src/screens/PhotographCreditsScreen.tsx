@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../components/AppText';
@@ -6,6 +5,7 @@ import { Button } from '../components/Button';
 import { ChipRow } from '../components/ChipRow';
 import { useGuide } from '../components/GuideProvider';
 import { Notice } from '../components/Notice';
+import { RowList } from '../components/RowList';
 import { Screen } from '../components/Screen';
 import { useServices } from '../components/ServicesContext';
 import { StackHeader } from '../components/StackHeader';
@@ -14,6 +14,8 @@ import type { StackScreenProps } from '../navigation/routes';
 import type { Photograph } from '../species/schema';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { CONTENT_COLUMN, SPACING } from '../theme/metrics';
+
+const ESTIMATED_CREDIT_HEIGHT = 120;
 
 export function PhotographCreditsScreen({ navigation }: StackScreenProps<'PhotographCredits'>): ReactElement {
   const styles = useStyles();
@@ -44,7 +46,8 @@ export function PhotographCreditsScreen({ navigation }: StackScreenProps<'Photog
       <StackHeader title="Photograph credits" onBack={navigation.goBack} />
       <View style={styles.list}>
         {unopenedUrl !== null && <Notice tone="warning" isAlert title="Couldn't open the link" message={unopenedUrl} />}
-        <FlashList
+        <RowList
+          estimatedRowHeight={ESTIMATED_CREDIT_HEIGHT}
           data={catalog.photos.filter(photo => photo.kind === 'photograph')}
           keyExtractor={photo => photo.id}
           renderItem={renderCredit}

@@ -22,6 +22,8 @@ import { selectFilterSpeciesId, setSpeciesFilter } from '../store/listViewSlice'
 import { selectSeenSpecies, selectSightings } from '../store/sightingsSelectors';
 import { SPACING } from '../theme/metrics';
 
+const ESTIMATED_OPTION_HEIGHT = 68;
+
 interface FilterOption {
   speciesId: string | null;
   species: Species | null;
@@ -91,6 +93,7 @@ export function SightingFilterScreen({ navigation }: StackScreenProps<'SightingF
     <Screen>
       <StackHeader title="Filter by species" onBack={navigation.goBack} />
       <RowList
+        estimatedRowHeight={ESTIMATED_OPTION_HEIGHT}
         data={options}
         renderItem={renderOption}
         keyExtractor={option => option.speciesId ?? ''}

@@ -1,5 +1,5 @@
 import sortBy from 'lodash/sortBy';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { useGuide } from '../components/GuideProvider';
 import { Screen } from '../components/Screen';
@@ -13,8 +13,8 @@ import { selectSeenSpecies } from '../store/sightingsSelectors';
 export function SightingSpeciesPickerScreen({ navigation }: StackScreenProps<'SightingSpeciesPicker'>): ReactElement {
   const { unlockedSpecies } = useGuide();
   const seenSpecies = useAppSelector(selectSeenSpecies);
-  const seenIds = useMemo(() => new Set(seenSpecies.map(({ lastSighting }) => lastSighting.speciesId)), [seenSpecies]);
-  const seenFirst = useMemo(() => sortBy(unlockedSpecies, ({ id }) => !seenIds.has(id)), [unlockedSpecies, seenIds]);
+  const seenIds = new Set(seenSpecies.map(({ lastSighting }) => lastSighting.speciesId));
+  const seenFirst = sortBy(unlockedSpecies, ({ id }) => !seenIds.has(id));
 
   function selectSpecies(species: Species): void {
     Keyboard.dismiss();

@@ -14,13 +14,20 @@ async function pickSpeciesB(commonName: string) {
   await selectSpecies(commonName);
 }
 
+/** The names and danger levels, from left to right. */
+function getComparedTexts() {
+  return within(screen.getByTestId('compared-names'))
+    .getAllByText(/./)
+    .map(text => text.props.children);
+}
+
 describe('acceptance check 5: two species side by side', () => {
   test('shows the species from the page beside the one picked', async () => {
     await compareFromCapeCobra();
 
     await pickSpeciesB('Mole Snake');
 
-    expect(screen.getByTestId('compared-names')).toHaveTextContent('Cape CobraDangerousMole SnakeHarmless');
+    expect(getComparedTexts()).toEqual(['Cape Cobra', 'Dangerous', 'Mole Snake', 'Harmless']);
   });
 
   test('reverses them on swap', async () => {
@@ -29,7 +36,7 @@ describe('acceptance check 5: two species side by side', () => {
 
     await pressButton('Swap');
 
-    expect(screen.getByTestId('compared-names')).toHaveTextContent('Mole SnakeHarmlessCape CobraDangerous');
+    expect(getComparedTexts()).toEqual(['Mole Snake', 'Harmless', 'Cape Cobra', 'Dangerous']);
   });
 });
 

@@ -6,7 +6,7 @@ import { isMonthHeading, type ListItem } from '../../sightings/listItems';
 import type { Sighting } from '../../sightings/schema';
 import { SPACING } from '../../theme/metrics';
 import { AppText } from '../AppText';
-import { RowList } from '../RowList';
+import { RecyclingList } from '../RecyclingList';
 import { useColumnMargin } from '../useColumnMargin';
 import { useScrollToTopOnChange } from '../useScrollToTopOnChange';
 import { DeleteSightingSheet } from './DeleteSightingSheet';
@@ -68,7 +68,7 @@ export function SightingList({
 
   return (
     <>
-      <RowList
+      <RecyclingList
         ref={listRef}
         testID="sighting-list"
         data={items}

@@ -5,7 +5,7 @@ import { DropLastChoiceButton } from '../../components/DropLastChoiceButton';
 import { EmptyState } from '../../components/EmptyState';
 import { RowList } from '../../components/RowList';
 import { Screen } from '../../components/Screen';
-import { SpeciesRow } from '../../components/SpeciesRow';
+import { ESTIMATED_SPECIES_ROW_HEIGHT, SpeciesRow } from '../../components/SpeciesRow';
 import { StackHeader } from '../../components/StackHeader';
 import { useBottomPadding } from '../../components/useBottomPadding';
 import { useIdentification } from '../../components/useIdentification';
@@ -28,6 +28,7 @@ export function IdentifyResultsScreen({ navigation }: StackScreenProps<'Identify
       <View style={styles.list}>
         <RowList
           testID="results-list"
+          estimatedRowHeight={ESTIMATED_SPECIES_ROW_HEIGHT}
           data={identification.matches}
           keyExtractor={match => match.species.id}
           renderItem={({ item }) => <SpeciesRow species={item.species} onPress={openSpecies} />}

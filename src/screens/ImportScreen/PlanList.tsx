@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { RowList } from '../../components/RowList';
+import { RecyclingList } from '../../components/RecyclingList';
 import { Section } from '../../components/Section';
 import { SightingSummary } from '../../components/sightings/SightingSummary';
 import { useColumnMargin } from '../../components/useColumnMargin';
@@ -79,7 +79,7 @@ export function PlanList({ fileName, plan }: { fileName: string; plan: ImportPla
   const items = createPlanItems(plan);
   const paddingHorizontal = useColumnMargin() + SPACING.lg;
   return (
-    <RowList
+    <RecyclingList
       tabIndex={0}
       data={items}
       renderItem={renderPlanItem}

@@ -3,7 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNotice';
-import { RowList } from '../../components/RowList';
+import { RecyclingList } from '../../components/RecyclingList';
 import { getSearchNote, NearSpellingNotice } from '../../components/searchFeedback';
 import { SpeciesRow } from '../../components/SpeciesRow';
 import { useOpenSpecies } from '../../components/useOpenSpecies';
@@ -58,7 +58,7 @@ export function SpeciesList({ matches, isAlphabetical }: SpeciesListProps): Reac
 
   return (
     <View style={styles.container}>
-      <RowList
+      <RecyclingList
         ref={listRef}
         testID="species-list"
         data={items}
