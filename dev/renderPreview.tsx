@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { catalog } from '../assets/content/catalog';
 import { App } from '../src/App';
 import type { Edition } from '../src/edition';
+import { addSamplePhotographs } from './samplePhotographs';
 import { seedSampleSightings } from './sampleSightings';
 import { createBrowserServices } from './services/createBrowserServices';
 import { indexedDbStorage } from './services/storage';
@@ -26,6 +27,7 @@ export async function renderPreview(root: HTMLElement, options: URLSearchParams)
     await seedSampleSightings(indexedDbStorage, catalog.species, { sightingCount, isExported });
   }
   const services = createBrowserServices(options);
-  const edition = await loadEdition(options.get('edition'));
+  const bundledEdition = await loadEdition(options.get('edition'));
+  const edition = options.get('photographs') === 'sample' ? addSamplePhotographs(bundledEdition) : bundledEdition;
   createRoot(root).render(<App services={services} edition={edition} />);
 }

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import type { Habitat } from '../../species/schema';
+import type { Habitat } from '../../src/species/schema';
 
 /** Filled shapes on an 80 by 60 canvas, from back to front. */
 type Scene = [fill: string, path: string][];

@@ -15,6 +15,7 @@ const VARIANTS: Record<string, Variant> = {
   '320-large-text': { device: 'small', colorScheme: 'light', isLargeText: true },
   '390-light': { device: 'phone', colorScheme: 'light' },
   '390-dark': { device: 'phone', colorScheme: 'dark' },
+  'landscape-light': { device: 'landscape', colorScheme: 'light' },
   'tablet-light': { device: 'tablet', colorScheme: 'light' },
   'tablet-dark': { device: 'tablet', colorScheme: 'dark' },
 };

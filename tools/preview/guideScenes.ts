@@ -105,4 +105,8 @@ export const GUIDE_SCENES: Scenes = {
   'first-aid-country': { show: chainSteps(createPressStep('Bitten?'), createPressStep(/^Country/)) },
   about: { show: createPressStep('About and settings') },
   'about-credits': { show: chainSteps(createPressStep('About and settings'), createScrollStep('Image credits')) },
+  'photograph-credits': {
+    query: { photographs: 'sample' },
+    show: chainSteps(createPressStep('About and settings'), createPressStep(/^Photograph credits/)),
+  },
 };

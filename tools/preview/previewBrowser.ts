@@ -5,6 +5,7 @@ import { startPreviewServer } from './previewServer';
 export const DEVICES = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   phone: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
+  landscape: { width: 844, height: 390, insets: { left: 47, right: 47, bottom: 21 } },
   tablet: { width: 820, height: 1180, insets: { top: 24, bottom: 20 } },
 };
 

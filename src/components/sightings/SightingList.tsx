@@ -18,6 +18,8 @@ interface SightingListProps {
   items: ListItem[];
   header?: ReactElement;
   emptyState: ReactElement | null;
+  /** Floats over the list, except while a row is swiped open, whose Delete button it could cover. */
+  floatingButton?: ReactElement;
   paddingBottom: number;
   /** The list returns to its top when this changes. */
   filterSpeciesId?: string | null;
@@ -28,6 +30,7 @@ export function SightingList({
   items,
   header,
   emptyState,
+  floatingButton,
   paddingBottom,
   filterSpeciesId,
 }: SightingListProps): ReactElement {
@@ -81,6 +84,7 @@ export function SightingList({
         onScrollBeginDrag={() => setSwipedId(null)}
         contentContainerStyle={{ paddingHorizontal, paddingBottom }}
       />
+      {swipedId === null && floatingButton}
       {sightingToDelete && (
         <DeleteSightingSheet
           sighting={sightingToDelete}

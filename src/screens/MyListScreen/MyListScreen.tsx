@@ -5,7 +5,6 @@ import { TabHeader } from '../../components/TabHeader';
 import { useAppSelector } from '../../store/hooks';
 import { selectViewMode } from '../../store/listViewSlice';
 import { selectSightings } from '../../store/sightingsSelectors';
-import { AddButton } from './AddButton';
 import { ListContent } from './ListContent';
 import { SightingsMap } from './SightingsMap';
 import { ViewToolbar } from './ViewToolbar';
@@ -24,7 +23,6 @@ export function MyListScreen(): ReactElement {
           <ListContent />
         </View>
         {isMapShown && <SightingsMap />}
-        <AddButton />
       </View>
     </Screen>
   );

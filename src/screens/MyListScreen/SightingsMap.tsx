@@ -15,7 +15,7 @@ import { selectFilterSpeciesId } from '../../store/listViewSlice';
 import { selectFilteredSightings, selectLoadFailureMessage } from '../../store/sightingsSelectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
-import { ADD_BUTTON_CLEARANCE } from './AddButton';
+import { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
 import { BANNER_MESSAGE } from './BackupNotices';
 import { ClusterMarker } from './ClusterMarker';
 
@@ -92,6 +92,7 @@ export function SightingsMap(): ReactElement {
           )}
         </ScrollView>
       </View>
+      <AddButton />
     </View>
   );
 }
