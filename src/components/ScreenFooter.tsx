@@ -13,8 +13,15 @@ interface ScreenFooterProps extends PropsWithChildren {
 export function ScreenFooter({ isAboveTabBar = false, children }: ScreenFooterProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The bar's fill runs under the side cut-outs, which `Screen` keeps its content out of.
+  const sideInsets = {
+    marginLeft: -insets.left,
+    marginRight: -insets.right,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
   return (
-    <View style={[styles.footer, !isAboveTabBar && { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
+    <View style={[styles.footer, sideInsets, !isAboveTabBar && { paddingBottom: Math.max(insets.bottom, SPACING.md) }]}>
       <View style={styles.content}>{children}</View>
     </View>
   );

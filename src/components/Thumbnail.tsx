@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Image, View, type DimensionValue } from 'react-native';
 import type { AssetPath } from '../species/schema';
 import { createThemedStyles } from '../theme/createThemedStyles';
-import { IMAGE_BOX, RADIUS } from '../theme/metrics';
+import { IMAGE_ASPECT_RATIO, IMAGE_BOX, RADIUS } from '../theme/metrics';
 import { useGuide } from './GuideProvider';
 import { Icon, type IconName } from './Icon';
 
@@ -12,11 +12,17 @@ export const COMPACT_THUMBNAIL_WIDTH = 72;
 interface ThumbnailProps {
   asset: AssetPath;
   width: DimensionValue;
+  aspectRatio?: number;
   isDimmed?: boolean;
 }
 
 /** A decorative picture on the image backdrop. The text beside it names its subject. */
-export function Thumbnail({ asset, width, isDimmed = false }: ThumbnailProps): ReactElement {
+export function Thumbnail({
+  asset,
+  width,
+  aspectRatio = IMAGE_ASPECT_RATIO,
+  isDimmed = false,
+}: ThumbnailProps): ReactElement {
   const styles = useStyles();
   const { getImageSource } = useGuide();
   return (
@@ -25,7 +31,7 @@ export function Thumbnail({ asset, width, isDimmed = false }: ThumbnailProps): R
       source={getImageSource(asset)}
       resizeMode="contain"
       fadeDuration={0}
-      style={[styles.image, { width }, isDimmed && styles.dimmed]}
+      style={[styles.image, { width, aspectRatio }, isDimmed && styles.dimmed]}
     />
   );
 }

@@ -23,9 +23,3 @@ export function formatElapsedTime(elapsedMs: number): string {
   }
   return `${Math.floor(minutes / MINUTES_PER_DAY)} days ago`;
 }
-
-/** The device's local time, as `HH:mm`. */
-export function formatClockTime(timeMs: number): string {
-  const time = new Date(timeMs);
-  return [time.getHours(), time.getMinutes()].map(part => String(part).padStart(2, '0')).join(':');
-}

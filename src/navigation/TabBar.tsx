@@ -6,6 +6,7 @@ import { Icon, type IconName } from '../components/Icon';
 import { Touchable } from '../components/Touchable';
 import { createThemedStyles } from '../theme/createThemedStyles';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme/metrics';
+import { useTheme } from '../theme/ThemeProvider';
 import { MAX_BAR_FONT_SCALE } from '../theme/typography';
 import type { TabParamList } from './routes';
 import { usePreloadTabs } from './usePreloadTabs';
@@ -29,6 +30,7 @@ interface TabButtonProps {
 
 function TabButton({ routeName, routeKey, isSelected, navigation }: TabButtonProps): ReactElement {
   const styles = useStyles();
+  const { isShort } = useTheme();
   const { label, icon } = TABS[routeName];
   const color = isSelected ? 'primary' : 'textSecondary';
 
@@ -45,7 +47,7 @@ function TabButton({ routeName, routeKey, isSelected, navigation }: TabButtonPro
       aria-label={label}
       aria-selected={isSelected}
       onPress={selectTab}
-      style={styles.tab}
+      style={[styles.tab, isShort && styles.shortTab]}
     >
       <View style={[styles.pill, isSelected && styles.selectedPill]}>
         <Icon name={icon} color={color} size={22} />
@@ -81,6 +83,7 @@ const useStyles = createThemedStyles(colors => ({
   bar: { alignItems: 'center', borderTopWidth: 1, borderTopColor: colors.divider, backgroundColor: colors.surface },
   tabs: { flexDirection: 'row', width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  shortTab: { flexDirection: 'row', justifyContent: 'center', gap: SPACING.sm },
   pill: { overflow: 'hidden', paddingHorizontal: 18, paddingVertical: SPACING.xs, borderRadius: RADIUS.full },
   selectedPill: { backgroundColor: colors.primaryContainer },
 }));

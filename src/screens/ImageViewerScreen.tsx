@@ -21,7 +21,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
   const { getSpecies, getPhotos } = useGuide();
   const species = getSpecies(route.params.speciesId);
   const photos = getPhotos(species);
-  const { isLargeText } = useTheme();
+  const { isShort, isLargeText } = useTheme();
   const width = useSafeWidth();
   const pagerRef = useRef<PagerHandle>(null);
   const [index, setIndex] = useState(route.params.initialIndex);
@@ -53,7 +53,7 @@ export function ImageViewerScreen({ navigation, route }: StackScreenProps<'Image
         />
       </View>
       <ScreenFooter>
-        <ScrollView tabIndex={0} style={styles.captionBox}>
+        <ScrollView tabIndex={0} style={isShort ? styles.inlineCaptionBox : styles.captionBox}>
           <AppText variant="small" style={styles.caption}>
             {formatPhotoCaption(photos[index])}
           </AppText>
@@ -83,6 +83,7 @@ const useStyles = createThemedStyles(colors => ({
   stage: { flex: 1, backgroundColor: colors.imageBackdrop },
   // A long caption in large text scrolls, and leaves the image its room.
   captionBox: { width: '100%', minHeight: 40, maxHeight: 140 },
+  inlineCaptionBox: { flex: 2, maxHeight: 60 },
   caption: { textAlign: 'center' },
   position: { flex: 1, textAlign: 'center' },
 }));

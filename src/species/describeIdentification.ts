@@ -1,5 +1,5 @@
 import type { ChoiceGroup } from './choices';
-import type { Candidate, Identification } from './identifySpecies';
+import type { Candidate, Identification, NearMiss } from './identifySpecies';
 import { GROUP_LABELS } from './labels';
 
 export const NO_MATCH_MESSAGE = 'No species match all choices';
@@ -31,8 +31,8 @@ function describeFailedGroup(group: ChoiceGroup): string {
   return group === 'locality' ? 'place' : GROUP_LABELS[group].toLowerCase();
 }
 
-export function describeFit({ failedGroup }: Candidate): string {
-  return failedGroup === null ? 'Fits all your choices' : `Fits everything but the ${describeFailedGroup(failedGroup)}`;
+export function describeNearMiss({ failedGroup }: NearMiss): string {
+  return `Fits everything but the ${describeFailedGroup(failedGroup)}`;
 }
 
 /** Names each species with the group that it fails: "Rinkhals (colour), Boomslang". */

@@ -12,10 +12,14 @@ export interface Candidate {
   failedGroup: ChoiceGroup | null;
 }
 
+export interface NearMiss extends Candidate {
+  failedGroup: ChoiceGroup;
+}
+
 export interface Identification {
   matches: Candidate[];
   /** Dangerous species that fail exactly one group. They are not counted as matches. */
-  dangerousNearMisses: Candidate[];
+  dangerousNearMisses: NearMiss[];
   /** Dangerous species that this edition locks, and that match or fail exactly one group. */
   lockedDangerous: Candidate[];
 }
@@ -49,6 +53,10 @@ function scoreSpecies(species: Species, choiceGroups: Choice[][]): Candidate | n
   return { species, score, failedGroup };
 }
 
+function isNearMiss(candidate: Candidate): candidate is NearMiss {
+  return candidate.failedGroup !== null;
+}
+
 function compareFrequency(left: Candidate, right: Candidate): number {
   return (
     ENCOUNTER_FREQUENCIES.indexOf(left.species.encounterFrequency) -
@@ -76,7 +84,7 @@ export function identifySpecies(speciesList: Species[], choices: Choice[], editi
     matches: unlocked
       .filter(candidate => candidate.failedGroup === null)
       .sort((left, right) => right.score - left.score || (hasLocality ? compareFrequency(left, right) : 0)),
-    dangerousNearMisses: unlocked.filter(candidate => candidate.failedGroup !== null).sort(compareNearMisses),
+    dangerousNearMisses: unlocked.filter(isNearMiss).sort(compareNearMisses),
     lockedDangerous: candidates
       .filter(({ species }) => species.dangerLevel === 'dangerous' && isSpeciesLocked(species, editionName))
       .sort(compareNearMisses),

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { pressButton, pressControl, selectSpecies, openTab } from '../appActions';
 import { buildSighting, buildSightingId, buildSightings } from '../builders/buildSighting';
-import { REDUCED_EDITION, renderApp } from '../renderApp';
+import { advanceTime, REDUCED_EDITION, renderApp } from '../renderApp';
 import {
   changeSpecies,
   EMPTY_LIST_TEXT,
@@ -115,6 +115,14 @@ describe('the list', () => {
     expect(screen.getByText('This list lives only on this device. Export it regularly.')).toBeOnTheScreen();
   });
 
+  test('is mounted, but hidden, a few seconds after launch', async () => {
+    await renderApp();
+
+    await advanceTime(5000);
+
+    expect(screen.getByText(EMPTY_LIST_TEXT, { includeHiddenElements: true })).not.toBeVisible();
+  });
+
   test('mounts few of 5,000 rows', async () => {
     await renderMyList({ sightings: buildSightings(5000) });
 
@@ -199,6 +207,16 @@ describe('the species filter', () => {
     await pressButton('Save');
 
     expect(getSightingRows()).toHaveLength(1);
+  });
+
+  test('stays while it has a sighting left', async () => {
+    await renderMyList({ sightings: TWO_SPECIES });
+    await filterBySpecies('Puff Adder');
+
+    requestDeleteByScreenReader();
+    await pressButton('Delete sighting');
+
+    expect(getSightingLabels()).toEqual([expect.stringMatching(/^Puff Adder/)]);
   });
 
   test('ends when its last sighting is deleted', async () => {

@@ -1,7 +1,8 @@
 import type { Page } from 'playwright-core';
+import { catalog } from '../../assets/content/catalog';
 import { GUIDE_SCENES } from '../../tools/preview/guideScenes';
 import { openScene } from '../../tools/preview/openScene';
-import { findControl, pressButton } from '../../tools/preview/pageActions';
+import { chooseTraits, findControl, openTab, pressButton } from '../../tools/preview/pageActions';
 import { setUpPreviewBrowser } from './setUpPreviewBrowser';
 
 const getBrowser = setUpPreviewBrowser();
@@ -92,6 +93,37 @@ test('the letter index jumps to the last letter', async () => {
   await page.waitForTimeout(500);
 
   expect((await findControl(page, 'button', /^Zebra Cobra/).boundingBox())!.y).toBeLessThan(800);
+});
+
+test('scrolling a long list of results shows every match', async () => {
+  const expectedNames = catalog.species
+    .filter(({ colors }) => colors.includes('brown'))
+    .map(({ commonName }) => commonName);
+  const page = await getBrowser().openApp();
+  await openTab(page, 'Identify');
+  await chooseTraits(page, 'Brown');
+  await pressButton(page, 'Show results');
+  const list = page.getByTestId('results-list');
+  const shownNames = new Set<string>();
+
+  for (let stepIndex = 0; stepIndex < 50; stepIndex++) {
+    await page.waitForTimeout(250);
+    const labels = await list.getByTestId('species-row').evaluateAll(rows => rows.map(row => row.ariaLabel!));
+    labels.forEach(label => shownNames.add(label.split(',')[0]));
+    await list.evaluate(element => (element.scrollTop += 600));
+  }
+
+  expect([...shownNames]).toEqual(expect.arrayContaining(expectedNames));
+});
+
+test('a species page shows its danger level without scrolling on a phone held sideways', async () => {
+  const page = await openScene(getBrowser(), GUIDE_SCENES.detail, { device: 'landscape' });
+
+  const dangerBox = (await page.getByText('Dangerous · neurotoxic').boundingBox())!;
+
+  expect(dangerBox.y + dangerBox.height).toBeLessThan(
+    (await findControl(page, 'button', 'Add sighting').boundingBox())!.y,
+  );
 });
 
 test('the species list loads thumbnails only', async () => {

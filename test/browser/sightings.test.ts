@@ -135,6 +135,35 @@ test('a back-dated sighting is in view on return', async () => {
   expect(await isUncovered(findSightingRows(page).filter({ hasText: 'Môrester' }))).toBe(true);
 });
 
+test('a new sighting is in view on a phone held sideways', async () => {
+  const page = await getBrowser().openApp({ device: 'landscape', query: { sightings: '24' } });
+  await openTab(page, 'My List');
+  await startSighting(page);
+
+  await pressButton(page, 'Save');
+
+  expect(await isUncovered(findSightingRows(page).filter({ hasText: 'Môrester' }))).toBe(true);
+});
+
+test('the list keeps its scroll position behind the map', async () => {
+  const page = await openMyList({ sightings: '200' });
+  await scrollList(page, 3000);
+
+  await findControl(page, 'radio', 'Map').click();
+  await findControl(page, 'radio', 'List').click();
+
+  expect(await page.getByTestId('sighting-list').evaluate(list => list.scrollTop)).toBe(3000);
+});
+
+test('the add button leaves a swiped row’s Delete uncovered at 320 points', async () => {
+  const page = await getBrowser().openApp({ device: 'small', query: { sightings: '24' } });
+  await openTab(page, 'My List');
+
+  await swipeRow(page, findSightingRows(page).first());
+
+  expect(await isUncovered(findControl(page, 'button', 'Delete'))).toBe(true);
+});
+
 test('the add button clears the last row', async () => {
   const page = await openMyList({ sightings: '8' });
   await scrollList(page, 5000);

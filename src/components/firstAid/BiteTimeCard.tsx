@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatClockTime, formatElapsedTime } from '../../firstAid/formatters';
+import { formatElapsedTime } from '../../firstAid/formatters';
+import { createDeviceTimestamp, getWallClockTime, MINUTE_MS } from '../../sightings/timestamps';
 import { saveBiteTime, selectBite } from '../../store/biteSlice';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { FONTS } from '../../theme/typography';
@@ -12,7 +13,7 @@ import { ConfirmSheet } from '../ConfirmSheet';
 import { Notice } from '../Notice';
 import { useCurrentTimeMs } from './useCurrentTimeMs';
 
-const ADJUSTMENT_MS = 5 * 60_000;
+const ADJUSTMENT_MS = 5 * MINUTE_MS;
 
 const STORAGE_ERROR_MESSAGES = {
   read: "Couldn't check for an earlier bite time on this phone.",
@@ -46,7 +47,7 @@ export function BiteTimeCard(): ReactElement {
         <>
           <View accessible>
             <AppText variant="title" style={styles.time}>
-              Bitten at {formatClockTime(biteTimeMs)}
+              Bitten at {getWallClockTime(createDeviceTimestamp(biteTimeMs))}
             </AppText>
             <AppText color="textSecondary">{formatElapsedTime(currentTimeMs - biteTimeMs)}</AppText>
           </View>

@@ -9,6 +9,15 @@ const HIGHLIGHT_DURATION_MS = 2500;
 /** Low enough to leave the top of the list in place for the first rows, and above the add button. */
 const REVEAL_VIEW_POSITION = 0.7;
 
+function isRowInView(list: FlashListRef<ListItem>, index: number): boolean {
+  const layout = list.getLayout(index);
+  if (!layout) {
+    return false;
+  }
+  const rowTop = list.getFirstItemOffset() + layout.y - list.getAbsoluteLastScrollOffset();
+  return rowTop >= 0 && rowTop + layout.height <= list.getWindowSize().height;
+}
+
 /** Once the list has loaded, scrolls to the highlighted sighting and ends its highlight after a while. */
 export function useRevealSighting(
   listRef: RefObject<FlashListRef<ListItem> | null>,
@@ -19,10 +28,8 @@ export function useRevealSighting(
   const highlightedSighting = useAppSelector(selectHighlightedSighting);
   const scrollToSighting = useEffectEvent((sighting: Sighting) => {
     const index = items.indexOf(sighting);
-    const visibleRange = listRef.current?.computeVisibleIndices();
-    // The rows at both ends of the range may be only partly visible.
-    if (index !== -1 && visibleRange && (index <= visibleRange.startIndex || index >= visibleRange.endIndex)) {
-      listRef.current?.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION, animated: false });
+    if (index !== -1 && listRef.current && !isRowInView(listRef.current, index)) {
+      listRef.current.scrollToIndex({ index, viewPosition: REVEAL_VIEW_POSITION, animated: false });
     }
   });
 

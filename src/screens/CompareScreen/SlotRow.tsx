@@ -12,6 +12,10 @@ import { setSlot, swapSlots, type CompareSlot } from '../../store/compareSlice';
 import { useAppDispatch } from '../../store/hooks';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { IMAGE_ASPECT_RATIO, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
+
+/** Leaves room for the names on a phone held sideways. */
+const SHORT_SLOT_ASPECT_RATIO = 2.5;
 
 export interface SlotContents {
   speciesA: Species | null;
@@ -23,6 +27,7 @@ function Slot({ slot, species }: { slot: CompareSlot; species: Species | null })
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
   const { getPhotos } = useGuide();
+  const aspectRatio = useTheme().isShort ? SHORT_SLOT_ASPECT_RATIO : IMAGE_ASPECT_RATIO;
   return (
     <View style={styles.slot}>
       <Touchable
@@ -32,9 +37,9 @@ function Slot({ slot, species }: { slot: CompareSlot; species: Species | null })
         onPress={() => navigation.navigate('ComparePicker', { slot })}
       >
         {species ? (
-          <Thumbnail asset={getPhotos(species)[0].asset} width="100%" />
+          <Thumbnail asset={getPhotos(species)[0].asset} width="100%" aspectRatio={aspectRatio} />
         ) : (
-          <View style={styles.emptySlot}>
+          <View style={[styles.emptySlot, { aspectRatio }]}>
             <Icon name="plus" color="primary" size={24} />
             <AppText variant="smallStrong" color="primary">
               Species {slot}
@@ -49,7 +54,9 @@ function Slot({ slot, species }: { slot: CompareSlot; species: Species | null })
           onPress={() => dispatch(setSlot({ slot, speciesId: null }))}
           style={[styles.remove, slot === 'A' ? styles.left : styles.right]}
         >
-          <Icon name="x" color="onImageBackdrop" size={16} />
+          <View style={styles.removeDisc}>
+            <Icon name="x" size={14} />
+          </View>
         </Touchable>
       )}
     </View>
@@ -80,7 +87,6 @@ const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', gap: SPACING.md },
   slot: { flex: 1 },
   emptySlot: {
-    aspectRatio: IMAGE_ASPECT_RATIO,
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
@@ -89,8 +95,9 @@ const useStyles = createThemedStyles(colors => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
-  remove: { position: 'absolute', top: 0, padding: SPACING.sm },
-  left: { left: 0 },
+  remove: { position: 'absolute', top: 0, padding: SPACING.xs },
+  removeDisc: { padding: SPACING.xs, borderRadius: RADIUS.full, backgroundColor: colors.surface },
+  left: { left: 0, alignItems: 'flex-start' },
   right: { right: 0, alignItems: 'flex-end' },
   swap: {
     position: 'absolute',

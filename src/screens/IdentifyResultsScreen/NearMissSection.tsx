@@ -6,15 +6,15 @@ import { Deferred } from '../../components/Deferred';
 import { Section } from '../../components/Section';
 import { SpeciesRow } from '../../components/SpeciesRow';
 import { useOpenSpecies } from '../../components/useOpenSpecies';
-import { describeFit, listCandidateNames } from '../../species/describeIdentification';
-import type { Candidate } from '../../species/identifySpecies';
+import { describeNearMiss, listCandidateNames } from '../../species/describeIdentification';
+import type { NearMiss } from '../../species/identifySpecies';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { SPACING } from '../../theme/metrics';
 
 const COLLAPSED_COUNT = 4;
 
 /** While the list is collapsed, the species without a row are still named. */
-export function NearMissSection({ nearMisses }: { nearMisses: Candidate[] }): ReactElement | null {
+export function NearMissSection({ nearMisses }: { nearMisses: NearMiss[] }): ReactElement | null {
   const styles = useStyles();
   const openSpecies = useOpenSpecies();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -33,7 +33,7 @@ export function NearMissSection({ nearMisses }: { nearMisses: Candidate[] }): Re
               <SpeciesRow
                 key={nearMiss.species.id}
                 species={nearMiss.species}
-                note={describeFit(nearMiss)}
+                note={describeNearMiss(nearMiss)}
                 onPress={openSpecies}
               />
             ))}

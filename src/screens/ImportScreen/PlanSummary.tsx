@@ -63,7 +63,7 @@ export function PlanSummary({ fileName, plan }: { fileName: string; plan: Import
       {plan.unlistedCount > 0 && (
         <Notice
           tone="info"
-          message={`${formatCount(plan.unlistedCount, 'sighting')} of a species that isn't in this guide will be marked "(unlisted)".`}
+          message={`${formatCount(plan.unlistedCount, 'sighting')} of a species that isn't in this guide will be marked “(unlisted)”.`}
         />
       )}
       {plan.ignoredHeadings.length > 0 && (

@@ -24,7 +24,7 @@ export function ListContent(): ReactElement {
 
   // An unread list has no counter and no empty state, since either would say that sightings are gone.
   const emptyState = isReady ? (
-    <EmptyState icon="notebook-pen" title="No sightings yet – add one from any species page or tap +">
+    <EmptyState icon="notebook-pen" title={'No sightings yet – add one from any species page or tap\u00a0+'}>
       <Button icon="plus" label="Add sighting" onPress={() => openEditor()} />
     </EmptyState>
   ) : (

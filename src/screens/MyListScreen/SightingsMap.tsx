@@ -15,6 +15,7 @@ import { selectFilterSpeciesId } from '../../store/listViewSlice';
 import { selectFilteredSightings, selectLoadFailureMessage } from '../../store/sightingsSelectors';
 import { createThemedStyles } from '../../theme/createThemedStyles';
 import { CONTENT_COLUMN, MIN_TARGET_SIZE, RADIUS, SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 import { ADD_BUTTON_CLEARANCE, AddButton } from './AddButton';
 import { BANNER_MESSAGE } from './BackupNotices';
 import { ClusterMarker } from './ClusterMarker';
@@ -36,6 +37,7 @@ function describeOmissions({ noCoordinatesCount, offMapCount }: ClusteredSightin
 
 export function SightingsMap(): ReactElement {
   const styles = useStyles();
+  const { isShort } = useTheme();
   const navigation = useStackNavigation();
   const openEditor = useOpenEditor();
   const sightings = useAppSelector(state => selectFilteredSightings(state, selectFilterSpeciesId(state)));
@@ -57,7 +59,7 @@ export function SightingsMap(): ReactElement {
   }
 
   return (
-    <View style={styles.cover}>
+    <View style={[styles.cover, isShort && styles.sideBySide]}>
       <View
         testID="sightings-map"
         onLayout={({ nativeEvent }) => setMapWidth(fitContent(nativeEvent.layout, MAP_ASPECT_RATIO).width)}
@@ -76,7 +78,7 @@ export function SightingsMap(): ReactElement {
           </RegionMap>
         </ZoomableView>
       </View>
-      <View style={styles.legend}>
+      <View style={isShort ? styles.sideLegend : styles.legend}>
         <ScrollView tabIndex={0} contentContainerStyle={styles.legendContent}>
           <AppText variant="smallStrong">{formatCount(mappedCount, 'sighting')} on the map</AppText>
           <AppText variant="caption" color="textSecondary">
@@ -107,6 +109,8 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.medium,
     backgroundColor: colors.surfaceMuted,
   },
+  sideBySide: { flexDirection: 'row', paddingBottom: SPACING.sm },
+  sideLegend: { width: '42%' },
   legend: { maxHeight: '35%' },
   legendContent: {
     ...CONTENT_COLUMN,

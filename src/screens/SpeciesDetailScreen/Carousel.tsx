@@ -7,7 +7,6 @@ import { Icon } from '../../components/Icon';
 import { Pager } from '../../components/Pager';
 import { PhotoImage } from '../../components/PhotoImage';
 import { Touchable } from '../../components/Touchable';
-import { useSafeWidth } from '../../components/useSafeWidth';
 import { useStackNavigation } from '../../navigation/routes';
 import { formatPhotoCaption } from '../../species/labels';
 import type { Species } from '../../species/schema';
@@ -16,14 +15,13 @@ import { CONTENT_COLUMN, IMAGE_ASPECT_RATIO, SPACING } from '../../theme/metrics
 
 const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
 
-export function Carousel({ species }: { species: Species }): ReactElement {
+export function Carousel({ species, width }: { species: Species; width: number }): ReactElement {
   const styles = useStyles();
   const navigation = useStackNavigation();
   const insets = useSafeAreaInsets();
   const { getPhotos } = useGuide();
   const photos = getPhotos(species);
   const [index, setIndex] = useState(0);
-  const width = useSafeWidth();
   const height = Math.min(width / IMAGE_ASPECT_RATIO, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
 
   function renderPage(pageIndex: number): ReactElement {
@@ -67,7 +65,7 @@ export function Carousel({ species }: { species: Species }): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  carousel: { backgroundColor: colors.imageBackdrop },
+  carousel: { flexGrow: 1, justifyContent: 'center', backgroundColor: colors.imageBackdrop },
   // Keeps the snake clear of the edges and of the buttons that float above it.
   page: { paddingTop: SPACING.xl, paddingHorizontal: SPACING.lg },
   // Two lines are reserved, so that the page does not jump as captions change.

@@ -11,21 +11,22 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 interface DetailHeaderProps {
   title: string;
+  width: number;
   /** Otherwise the buttons float over the carousel. */
   isSolid: boolean;
   onBack(): void;
 }
 
-export function DetailHeader({ title, isSolid, onBack }: DetailHeaderProps): ReactElement {
+export function DetailHeader({ title, width, isSolid, onBack }: DetailHeaderProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const { isLargeText } = useTheme();
-  const insetStyle = { paddingTop: insets.top + SPACING.sm, left: insets.left, right: insets.right };
+  const { isShort, isLargeText } = useTheme();
+  const insetStyle = { paddingTop: insets.top + SPACING.sm, left: insets.left, width };
   return (
     <View style={[styles.header, insetStyle, isSolid && styles.solid]}>
-      {/* The image backdrop is light in both themes. */}
-      {isFocused && !isSolid && <StatusBar barStyle="dark-content" />}
+      {/* The image backdrop is light in both themes. It is under the status bar unless the phone is held sideways. */}
+      {isFocused && !isSolid && !isShort && <StatusBar barStyle="dark-content" />}
       <IconButton icon="chevron-left" label="Back" isRaised={!isSolid} onPress={onBack} />
       {isSolid && !isLargeText && (
         <AppText variant="speciesName" numberOfLines={2} style={styles.title}>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { LocalityRequestNotice } from '../../components/LocalityRequestNotice';
 import { OptionList, type Option } from '../../components/OptionList';
@@ -12,6 +12,7 @@ import type { SpeciesFilters } from '../../species/speciesListItems';
 import { useAppDispatch } from '../../store/hooks';
 import { setNearbyLocality } from '../../store/locationSlice';
 import { SPACING } from '../../theme/metrics';
+import { useTheme } from '../../theme/ThemeProvider';
 
 const DANGER_OPTIONS: Option<DangerLevel | null>[] = [
   { value: null, label: 'Any danger level' },
@@ -64,18 +65,22 @@ function OptionChip<Value>({ name, options, value, onChange }: OptionChipProps<V
 }
 
 interface FilterBarProps {
+  /** Goes above the chips, or beside them on a phone held sideways. */
+  searchField: ReactElement;
   filters: SpeciesFilters;
   onChangeFamily(family: Family | null): void;
   onChangeDangerLevel(dangerLevel: DangerLevel | null): void;
 }
 
 export function FilterBar({
+  searchField,
   filters: { locality, dangerLevel, family },
   onChangeFamily,
   onChangeDangerLevel,
 }: FilterBarProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useStackNavigation();
+  const { isShort } = useTheme();
   const request = useLocalityRequest(resolvedLocality => dispatch(setNearbyLocality(resolvedLocality)));
 
   function toggleNearMe(): void {
@@ -94,25 +99,28 @@ export function FilterBar({
 
   return (
     <>
-      <ScrollView
-        horizontal
-        style={styles.chipBar}
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.chips}
-      >
-        <Chip
-          role="checkbox"
-          label={locality ? getChoiceLabel({ group: 'locality', value: locality }) : 'Near me'}
-          icon="map-pin"
-          trailingIcon={locality ? 'x' : undefined}
-          isSelected={locality !== null}
-          isBusy={request.status === 'pending'}
-          onPress={toggleNearMe}
-        />
-        <OptionChip name="Danger" options={DANGER_OPTIONS} value={dangerLevel} onChange={onChangeDangerLevel} />
-        <OptionChip name="Family" options={FAMILY_OPTIONS} value={family} onChange={onChangeFamily} />
-      </ScrollView>
+      <View style={isShort && styles.sideBySide}>
+        <View style={isShort ? styles.inlineSearch : styles.search}>{searchField}</View>
+        <ScrollView
+          horizontal
+          style={styles.chipBar}
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.chips}
+        >
+          <Chip
+            role="checkbox"
+            label={locality ? getChoiceLabel({ group: 'locality', value: locality }) : 'Near me'}
+            icon="map-pin"
+            trailingIcon={locality ? 'x' : undefined}
+            isSelected={locality !== null}
+            isBusy={request.status === 'pending'}
+            onPress={toggleNearMe}
+          />
+          <OptionChip name="Danger" options={DANGER_OPTIONS} value={dangerLevel} onChange={onChangeDangerLevel} />
+          <OptionChip name="Family" options={FAMILY_OPTIONS} value={family} onChange={onChangeFamily} />
+        </ScrollView>
+      </View>
       <ScrollView style={styles.noticeBox} contentContainerStyle={styles.notice}>
         <LocalityRequestNotice request={request} onChooseManually={chooseManually} />
       </ScrollView>
@@ -121,7 +129,10 @@ export function FilterBar({
 }
 
 const styles = StyleSheet.create({
-  chipBar: { flexGrow: 0, flexShrink: 0 },
+  sideBySide: { flexDirection: 'row', alignItems: 'center' },
+  search: { paddingHorizontal: SPACING.lg },
+  inlineSearch: { width: '48%', paddingLeft: SPACING.lg },
+  chipBar: { flexGrow: 0 },
   chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   // Scrolls when large text or a short window leaves it too little room.
   noticeBox: { flexGrow: 0 },

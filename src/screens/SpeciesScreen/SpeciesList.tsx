@@ -86,7 +86,7 @@ export function SpeciesList({ matches, isAlphabetical }: SpeciesListProps): Reac
 }
 
 const styles = StyleSheet.create({
-  container: { flex: 1 },
+  container: { flex: 1, overflow: 'hidden' },
   content: { paddingLeft: SPACING.lg, paddingRight: MIN_TARGET_SIZE - SPACING.lg },
   notice: { marginBottom: SPACING.sm },
   letter: { paddingTop: SPACING.md, paddingBottom: 2 },

@@ -1,5 +1,4 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useGuide } from '../../components/GuideProvider';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -9,7 +8,6 @@ import { matchSpeciesNames } from '../../species/searchSpecies';
 import { passesFilters } from '../../species/speciesListItems';
 import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectNearbyLocality, setNearbyLocality } from '../../store/locationSlice';
-import { SPACING } from '../../theme/metrics';
 import { FilterBar } from './FilterBar';
 import { NoSpeciesFound } from './NoSpeciesFound';
 import { SpeciesList } from './SpeciesList';
@@ -38,10 +36,12 @@ export function SpeciesScreen(): ReactElement {
   return (
     <Screen>
       <TabHeader title="Species" />
-      <View style={styles.search}>
-        <SearchField query={query} onChangeQuery={setQuery} />
-      </View>
-      <FilterBar filters={filters} onChangeFamily={setFamily} onChangeDangerLevel={setDangerLevel} />
+      <FilterBar
+        searchField={<SearchField query={query} onChangeQuery={setQuery} />}
+        filters={filters}
+        onChangeFamily={setFamily}
+        onChangeDangerLevel={setDangerLevel}
+      />
       {matches.length > 0 ? (
         <SpeciesList matches={matches} isAlphabetical={query.trim() === ''} />
       ) : (
@@ -54,7 +54,3 @@ export function SpeciesScreen(): ReactElement {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.lg },
-});
