@@ -42,16 +42,17 @@ export function SpeciesSearchList({ speciesList, getNote, onSelect }: SpeciesSea
   return (
     <View style={styles.container}>
       <SearchField query={query} onChangeQuery={setQuery} />
-      <NearSpellingNotice matches={matches} />
       <RowList
-        // A new query starts a new list, at its top.
-        key={query}
+        // The first letter replaces every row, and a new list mounts only one screenful of them.
+        key={query === '' ? 'all' : 'matches'}
+        scrollResetKey={query}
         estimatedRowHeight={ESTIMATED_SPECIES_ROW_HEIGHT}
         data={matches}
         keyExtractor={match => match.species.id}
         renderItem={({ item }) => (
           <SpeciesRow species={item.species} note={getSearchNote(item) ?? getNote?.(item.species)} onPress={onSelect} />
         )}
+        ListHeaderComponent={<NearSpellingNotice matches={matches} />}
         ListEmptyComponent={
           <EmptyState icon="search-x" title="No species found" message={EMPTY_MESSAGES[editionName]} />
         }

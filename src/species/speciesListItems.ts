@@ -1,7 +1,6 @@
 import type { Locality } from './choices';
 import { isSpeciesAtLocality } from './locality';
 import type { DangerLevel, Family, Species } from './schema';
-import type { NameMatch } from './searchSpecies';
 
 export interface SpeciesFilters {
   family: Family | null;
@@ -9,14 +8,11 @@ export interface SpeciesFilters {
   locality: Locality | null;
 }
 
-export interface LetterHeading {
-  letter: string;
-}
+/** A species, or the letter that heads a run of them. */
+export type SpeciesListItem = Species | string;
 
-export type SpeciesListItem = NameMatch | LetterHeading;
-
-export function isLetterHeading(item: SpeciesListItem): item is LetterHeading {
-  return 'letter' in item;
+export function isLetterHeading(item: SpeciesListItem): item is string {
+  return typeof item === 'string';
 }
 
 export function passesFilters(species: Species, { family, dangerLevel, locality }: SpeciesFilters): boolean {
@@ -27,10 +23,10 @@ export function passesFilters(species: Species, { family, dangerLevel, locality 
   );
 }
 
-/** `matches` must be sorted by common name. */
-export function insertLetterHeadings(matches: NameMatch[]): SpeciesListItem[] {
-  return matches.flatMap((match, index) => {
-    const letter = match.species.commonName[0];
-    return letter === matches[index - 1]?.species.commonName[0] ? [match] : [{ letter }, match];
+/** `speciesList` must be sorted by common name. */
+export function insertLetterHeadings(speciesList: Species[]): SpeciesListItem[] {
+  return speciesList.flatMap((species, index) => {
+    const letter = species.commonName[0];
+    return letter === speciesList[index - 1]?.commonName[0] ? [species] : [letter, species];
   });
 }

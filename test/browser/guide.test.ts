@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import { catalog } from '../../assets/content/catalog';
 import { GUIDE_SCENES } from '../../tools/preview/guideScenes';
 import { openScene } from '../../tools/preview/openScene';
-import { chooseTraits, findControl, openTab, pressButton } from '../../tools/preview/pageActions';
+import { chooseTraits, enterSearchQuery, findControl, openTab, pressButton } from '../../tools/preview/pageActions';
 import { setUpPreviewBrowser } from './setUpPreviewBrowser';
 
 const getBrowser = setUpPreviewBrowser();
@@ -93,6 +93,28 @@ test('the letter index jumps to the last letter', async () => {
   await page.waitForTimeout(500);
 
   expect((await findControl(page, 'button', /^Zebra Cobra/).boundingBox())!.y).toBeLessThan(800);
+});
+
+test('the species list keeps its scroll position through a search', async () => {
+  const page = await getBrowser().openApp();
+  const list = page.getByTestId('species-list');
+  await list.evaluate(element => (element.scrollTop = 2000));
+
+  await enterSearchQuery(page, 'cobra');
+  await pressButton(page, 'Clear search');
+
+  expect(await list.evaluate(element => element.scrollTop)).toBe(2000);
+});
+
+test('search results return to their top when the query changes', async () => {
+  const page = await getBrowser().openApp();
+  await enterSearchQuery(page, 's');
+  const results = page.getByTestId('search-results');
+  await results.evaluate(element => (element.scrollTop = 300));
+
+  await enterSearchQuery(page, 'snake');
+
+  expect(await results.evaluate(element => element.scrollTop)).toBe(0);
 });
 
 test('scrolling a long list of results shows every match', async () => {

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Coverable } from '../../components/Coverable';
 import { Screen } from '../../components/Screen';
 import { TabHeader } from '../../components/TabHeader';
 import { useAppSelector } from '../../store/hooks';
@@ -17,17 +17,9 @@ export function MyListScreen(): ReactElement {
     <Screen>
       <TabHeader title="My List" />
       {hasSightings && <ViewToolbar />}
-      <View style={styles.content}>
-        {/* The map covers the list, which keeps its scroll position. */}
-        <View aria-hidden={isMapShown} style={styles.content}>
-          <ListContent />
-        </View>
-        {isMapShown && <SightingsMap />}
-      </View>
+      <Coverable cover={isMapShown && <SightingsMap />}>
+        <ListContent />
+      </Coverable>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-});

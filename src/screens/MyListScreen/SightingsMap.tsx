@@ -1,6 +1,6 @@
 import clamp from 'lodash/clamp';
 import { useDeferredValue, useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { RegionMap } from '../../components/RegionMap';
 import { useOpenEditor } from '../../components/sightings/useOpenEditor';
@@ -59,7 +59,7 @@ export function SightingsMap(): ReactElement {
   }
 
   return (
-    <View style={[styles.cover, isShort && styles.sideBySide]}>
+    <View style={[styles.container, isShort && styles.sideBySide]}>
       <View
         testID="sightings-map"
         onLayout={({ nativeEvent }) => setMapWidth(fitContent(nativeEvent.layout, MAP_ASPECT_RATIO).width)}
@@ -100,7 +100,7 @@ export function SightingsMap(): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  cover: { ...StyleSheet.absoluteFill, backgroundColor: colors.background },
+  container: { flex: 1 },
   frame: {
     flex: 1,
     overflow: 'hidden',

@@ -1,4 +1,5 @@
 import { useMemo, useState, type ReactElement } from 'react';
+import { Coverable } from '../../components/Coverable';
 import { useGuide } from '../../components/GuideProvider';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
@@ -10,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '../../store/hooks';
 import { selectNearbyLocality, setNearbyLocality } from '../../store/locationSlice';
 import { FilterBar } from './FilterBar';
 import { NoSpeciesFound } from './NoSpeciesFound';
+import { SearchResults } from './SearchResults';
 import { SpeciesList } from './SpeciesList';
 
 export function SpeciesScreen(): ReactElement {
@@ -21,6 +23,11 @@ export function SpeciesScreen(): ReactElement {
   const locality = useAppSelector(selectNearbyLocality);
   const filters = useMemo(() => ({ family, dangerLevel, locality }), [family, dangerLevel, locality]);
 
+  // The lists return to their tops when these change, so they must not change with other renders.
+  const speciesList = useMemo(
+    () => catalog.species.filter(species => passesFilters(species, filters)),
+    [catalog, filters],
+  );
   const nameMatches = useMemo(() => matchSpeciesNames(catalog.species, query), [catalog, query]);
   const matches = useMemo(
     () => nameMatches.filter(match => passesFilters(match.species, filters)),
@@ -33,6 +40,19 @@ export function SpeciesScreen(): ReactElement {
     dispatch(setNearbyLocality(null));
   }
 
+  function renderCover(): ReactElement | null {
+    if (matches.length === 0) {
+      return (
+        <NoSpeciesFound
+          filteredOutCount={nameMatches.length}
+          onClearFilters={clearFilters}
+          onClearSearch={() => setQuery('')}
+        />
+      );
+    }
+    return query.trim() === '' ? null : <SearchResults matches={matches} />;
+  }
+
   return (
     <Screen>
       <TabHeader title="Species" />
@@ -42,15 +62,9 @@ export function SpeciesScreen(): ReactElement {
         onChangeFamily={setFamily}
         onChangeDangerLevel={setDangerLevel}
       />
-      {matches.length > 0 ? (
-        <SpeciesList matches={matches} isAlphabetical={query.trim() === ''} />
-      ) : (
-        <NoSpeciesFound
-          filteredOutCount={nameMatches.length}
-          onClearFilters={clearFilters}
-          onClearSearch={() => setQuery('')}
-        />
-      )}
+      <Coverable cover={renderCover()}>
+        <SpeciesList speciesList={speciesList} />
+      </Coverable>
     </Screen>
   );
 }
