@@ -51,5 +51,5 @@ export function SpeciesSummary({
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingVertical: 6 },
   stacked: { gap: SPACING.xs, paddingVertical: SPACING.md },
-  text: { flex: 1, paddingVertical: SPACING.xs },
+  text: { flex: 1, paddingVertical: SPACING.xs, paddingRight: SPACING.xs },
 });

@@ -4,7 +4,6 @@ import { DangerousLookAlikeNotice } from '../../components/DangerousLookAlikeNot
 import { RowList } from '../../components/RowList';
 import { getSearchNote, NearSpellingNotice } from '../../components/searchFeedback';
 import { ESTIMATED_SPECIES_ROW_HEIGHT, SpeciesRow } from '../../components/SpeciesRow';
-import { useColumnMargin } from '../../components/useColumnMargin';
 import { useOpenSpecies } from '../../components/useOpenSpecies';
 import type { NameMatch } from '../../species/searchSpecies';
 import { SPACING } from '../../theme/metrics';
@@ -13,7 +12,6 @@ import { SpeciesCount } from './SpeciesCount';
 /** A search for "green snake" finds only harmless species, so the list names the dangerous ones that look like them. */
 export function SearchResults({ matches }: { matches: NameMatch[] }): ReactElement {
   const openSpecies = useOpenSpecies();
-  const paddingHorizontal = useColumnMargin() + SPACING.lg;
   return (
     <RowList
       testID="search-results"
@@ -29,11 +27,12 @@ export function SearchResults({ matches }: { matches: NameMatch[] }): ReactEleme
         </View>
       }
       ListFooterComponent={<SpeciesCount count={matches.length} />}
-      contentContainerStyle={{ paddingHorizontal }}
+      contentContainerStyle={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
   notice: { marginBottom: SPACING.sm },
 });
