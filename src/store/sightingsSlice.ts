@@ -17,9 +17,9 @@ const initialState: SightingsState = { status: 'loading', failure: null, items: 
 export const startLoad = createAction('sightings/startLoad');
 export const finishLoad = createAction<LoadResult>('sightings/finishLoad');
 export const insertSightings = createAction<readonly Sighting[]>('sightings/insertSightings');
-// Subscribers hear of these two on the next frame, so that the editor starts to close before the list renders.
+/** Subscribers are notified on the next frame, so that the editor starts to close before the list renders. */
 export const upsertSighting = createAction('sightings/upsertSighting', prepareAutoBatched<Sighting>());
-export const removeSighting = createAction('sightings/removeSighting', prepareAutoBatched<string>());
+export const removeSighting = createAction<string>('sightings/removeSighting');
 
 /** A plain reducer, because `createSlice` would have Immer draft and deep-freeze up to 50,000 records. */
 export function sightingsReducer(state: SightingsState = initialState, action: UnknownAction): SightingsState {

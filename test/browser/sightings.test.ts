@@ -164,6 +164,16 @@ test('the add button leaves a swiped row’s Delete uncovered at 320 points', as
   expect(await isUncovered(findControl(page, 'button', 'Delete'))).toBe(true);
 });
 
+test('the add button returns when a filter hides the swiped row', async () => {
+  const page = await openMyList({ sightings: '2' });
+  await swipeRow(page, findSightingRows(page).first());
+
+  await pressButton(page, /^Filter/);
+  await findControl(page, 'radio', /^Bibron's Blind Snake,/).click();
+
+  expect(await isUncovered(findControl(page, 'button', 'Add sighting'))).toBe(true);
+});
+
 test('the add button clears the last row', async () => {
   const page = await openMyList({ sightings: '8' });
   await scrollList(page, 5000);

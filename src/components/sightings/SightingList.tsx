@@ -42,6 +42,8 @@ export function SightingList({
   const listRef = useScrollToTopOnChange<ListItem>(filterSpeciesId);
   useScrollToTop(listRef);
   useRevealSighting(listRef, items, isLoaded);
+  // A filter can hide the row that was swiped.
+  const hasSwipedRow = swipedId !== null && items.some(item => getItemKey(item) === swipedId);
 
   function openSighting(sightingId: string): void {
     setSwipedId(null);
@@ -84,7 +86,7 @@ export function SightingList({
         onScrollBeginDrag={() => setSwipedId(null)}
         contentContainerStyle={{ paddingHorizontal, paddingBottom }}
       />
-      {swipedId === null && floatingButton}
+      {!hasSwipedRow && floatingButton}
       {sightingToDelete && (
         <DeleteSightingSheet
           sighting={sightingToDelete}
